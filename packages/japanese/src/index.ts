@@ -1,0 +1,17 @@
+export { listAcceptedAnswers, normalizeAnswer } from './answers';
+export { containsKanji, isKanaText } from './characters';
+export { conjugateWord, type Conjugation } from './conjugation';
+export { listDictionaryForms, type DictionaryForm } from './deinflection';
+export { buildDuplicateKey } from './duplicate-key';
+export type { ConjugationForm } from './endings';
+export { alignFurigana, type FuriganaSegment } from './furigana';
+export { PARTS_OF_SPEECH, type Headword, type PartOfSpeech, type Spelling } from './headword';
+export { formatRomaji } from './hepburn';
+export { splitMeaning } from './meaning';
+export { normalizeSearchText } from './normalization';
+export { convertRomajiToHiragana, convertRomajiToKatakana, isRomaji } from './romaji-input';
+export { buildQueryRomajiKey, buildRomajiKey } from './romaji-key';
+export { buildSearchPatterns, buildSearchText, type SearchPatterns } from './search';
+export { findWordInSentence, type TextRange } from './sentence-match';
+export { buildSortKey } from './sort-key';
+export { getSpokenText } from './spoken-text';

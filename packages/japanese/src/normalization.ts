@@ -1,0 +1,38 @@
+import { foldCharacterForms } from './character-forms';
+
+const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
+
+/** NFKC alone puts a space before a standalone voicing mark and leaves the wave dash. */
+const NFKC_CORRECTIONS: Record<string, string> = { '゛': '\u3099', '゜': '\u309a', '〜': '~' };
+
+/** Converts kana to full width and Latin text to half width: ｶﾞｽ becomes ガス. */
+export function normalizeWidth(text: string): string {
+  return text.replace(/[゛゜〜]/g, (mark) => NFKC_CORRECTIONS[mark] ?? mark).normalize('NFKC');
+}
+
+/** Converts only full-width ASCII and the wave dash, so indexes into the result fit `text`. */
+export function normalizeAsciiWidth(text: string): string {
+  return text.replace(/[！-～〜]/g, normalizeWidth);
+}
+
+/** Converts katakana to hiragana one for one: ゲーム becomes げーむ. */
+export function foldKanaScript(text: string): string {
+  return text.replace(/[ァ-ヶヽヾ]/g, (katakana) =>
+    String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_OFFSET),
+  );
+}
+
+/** Reads a dash after hiragana as the long vowel mark: の-と becomes のーと. */
+export function replaceDashes(hiragana: string): string {
+  return hiragana.replace(/([ぁ-ゖ])[-\u2010-\u2015\u2212]/g, '$1ー');
+}
+
+/** Folds width, kana script, dashes and case. */
+export function normalizeKana(text: string): string {
+  return replaceDashes(foldKanaScript(normalizeWidth(text))).toLowerCase();
+}
+
+/** Extends `normalizeKana` with Simplified character forms and collapsed whitespace. */
+export function normalizeSearchText(text: string): string {
+  return foldCharacterForms(normalizeKana(text)).replace(/\s+/g, ' ').trim();
+}

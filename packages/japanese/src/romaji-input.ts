@@ -1,0 +1,46 @@
+import { toKana, toKatakana } from 'wanakana';
+import { normalizeWidth } from './normalization';
+
+const LONG_VOWEL = /[āīūēōâîûêô]/g;
+
+/** Phone keyboards replace the apostrophe of kin'en with a typographic one. */
+function normalizeRomaji(text: string): string {
+  return normalizeWidth(text).toLowerCase().replace(/[‘’]/g, "'");
+}
+
+function removeDiacritic(vowel: string): string {
+  return vowel.normalize('NFD').charAt(0);
+}
+
+function convertSyllables(romaji: string): string {
+  return toKana(
+    romaji
+      // "nn" is one ん (sinnbunn), unless its second n starts a syllable (konnichiha).
+      .replace(/nn(?![aiueo])'?/g, "n'")
+      // Hepburn spellings that wanakana lacks: shimbun, matcha, tsudzuku.
+      .replace(/m(?=[bmp])/g, "n'")
+      .replace(/tch/g, 'cch')
+      .replace(/dzu/g, 'du'),
+  );
+}
+
+/** True when `text` has Latin letters, in either width, and otherwise only romaji punctuation. */
+export function isRomaji(text: string): boolean {
+  const romaji = normalizeRomaji(text).replace(LONG_VOWEL, removeDiacritic);
+  return /[a-z]/.test(romaji) && /^[a-z\s'~.,!?ー-]+$/.test(romaji);
+}
+
+/** Reads `text` as an IME does. An unfinished syllable stays Latin: "tab" gives たb. */
+export function convertRomajiToHiragana(text: string): string {
+  return convertSyllables(
+    normalizeRomaji(text)
+      .replace(/[ōô]/g, 'ou')
+      .replace(LONG_VOWEL, (vowel) => removeDiacritic(vowel).repeat(2)),
+  );
+}
+
+/** Reads `text` as an IME does. A hyphen or a macron is ー: "ge-mu" and "gēmu" give ゲーム. */
+export function convertRomajiToKatakana(text: string): string {
+  const romaji = normalizeRomaji(text).replace(LONG_VOWEL, (vowel) => `${removeDiacritic(vowel)}-`);
+  return toKatakana(convertSyllables(romaji), { passRomaji: true });
+}
