@@ -1,4 +1,4 @@
-import { removePunctuation } from './characters';
+import { isPlainText, removePunctuation } from './characters';
 import type { Headword, PartOfSpeech, Spelling } from './headword';
 import { getPrimaryVariant } from './notation';
 import { findParadigm, getParadigms } from './paradigms';
@@ -32,6 +32,7 @@ function removeAttributiveEnding({ kana, kanji }: Spelling): Spelling {
 
 /** Keeps the ~ of a suffix such as ～すぎる. */
 function removeNotation(text: string): string {
+  if (isPlainText(text)) return text;
   return getPrimaryVariant(text).split('~').map(removePunctuation).join('~').replace(/~$/, '');
 }
 

@@ -1,4 +1,4 @@
-import { KANJI_CLASS } from './characters';
+import { isPlainText, KANJI_CLASS } from './characters';
 import { normalizeSearchText } from './normalization';
 import { BRACKETED_PART, CIRCLED_NUMBER } from './notation';
 import { listDistinctTexts } from './strings';
@@ -11,6 +11,7 @@ const SPACE_BETWEEN_HANZI = new RegExp(`([${KANJI_CLASS}]) (?=[${KANJI_CLASS}])`
  * and 穿（鞋、裤子） has one.
  */
 export function splitMeaning(meaning: string): string[] {
+  if (isPlainText(meaning)) return [normalizeSearchText(meaning)];
   const separated = meaning.replace(CIRCLED_NUMBER, ';').replace(/\n/g, ';');
   const senses = normalizeSearchText(separated).replace(SPACE_BETWEEN_HANZI, '$1;').match(SENSE);
   return listDistinctTexts((senses ?? []).map((sense) => sense.trim()));

@@ -1,4 +1,6 @@
 import { foldCharacterForms } from './character-forms';
+import { isPlainText } from './characters';
+import { createCharacterMapper } from './strings';
 
 const KATAKANA_OFFSET = 'ア'.charCodeAt(0) - 'あ'.charCodeAt(0);
 
@@ -7,6 +9,7 @@ const NFKC_CORRECTIONS: Record<string, string> = { '゛': '\u3099', '゜': '\u30
 
 /** Converts kana to full width and Latin text to half width: ｶﾞｽ becomes ガス. */
 export function normalizeWidth(text: string): string {
+  if (isPlainText(text)) return text;
   return text.replace(/[゛゜〜]/g, (mark) => NFKC_CORRECTIONS[mark] ?? mark).normalize('NFKC');
 }
 
@@ -16,11 +19,11 @@ export function normalizeAsciiWidth(text: string): string {
 }
 
 /** Converts katakana to hiragana one for one: ゲーム becomes げーむ. */
-export function foldKanaScript(text: string): string {
-  return text.replace(/[ァ-ヶヽヾ]/g, (katakana) =>
-    String.fromCharCode(katakana.charCodeAt(0) - KATAKANA_OFFSET),
-  );
-}
+export const foldKanaScript = createCharacterMapper((character) =>
+  /[ァ-ヶヽヾ]/.test(character)
+    ? String.fromCharCode(character.charCodeAt(0) - KATAKANA_OFFSET)
+    : character,
+);
 
 /** Reads a dash after hiragana as the long vowel mark: の-と becomes のーと. */
 export function replaceDashes(hiragana: string): string {
@@ -29,10 +32,12 @@ export function replaceDashes(hiragana: string): string {
 
 /** Folds width, kana script, dashes and case. */
 export function normalizeKana(text: string): string {
+  if (isPlainText(text)) return foldKanaScript(text);
   return replaceDashes(foldKanaScript(normalizeWidth(text))).toLowerCase();
 }
 
 /** Extends `normalizeKana` with Simplified character forms and collapsed whitespace. */
 export function normalizeSearchText(text: string): string {
-  return foldCharacterForms(normalizeKana(text)).replace(/\s+/g, ' ').trim();
+  if (isPlainText(text)) return foldCharacterForms(foldKanaScript(text));
+  return foldCharacterForms(normalizeKana(text).replace(/\s+/g, ' ').trim());
 }

@@ -1,3 +1,4 @@
+import { isPlainText } from './characters';
 import { normalizeWidth } from './normalization';
 import { listDistinctTexts } from './strings';
 
@@ -6,7 +7,6 @@ export const BRACKETED_PART = /[([【〔〈<{][^)\]】〕〉>}]*[)\]】〕〉>}]
 export const CIRCLED_NUMBER = /[⓪①-⑳]/g;
 
 const ALTERNATIVE = new RegExp(`(?:${BRACKETED_PART.source}|[^/;])+`, 'g');
-const PLAIN_SPELLING = /^[ぁ-ゖァ-ヺー\u4e00-\u9fff]+$/;
 
 export function removeBracketedParts(text: string): string {
   return text.replace(BRACKETED_PART, '').trim();
@@ -26,7 +26,7 @@ function splitAlternatives(text: string): string[] {
 
 /** Lists each alternative without its optional parts: なん／なに gives なん and なに. */
 export function listBaseVariants(text: string): string[] {
-  if (PLAIN_SPELLING.test(text)) return [text];
+  if (isPlainText(text)) return [text];
   return listDistinctTexts(
     splitAlternatives(text).map(
       (alternative) => removeBracketedParts(alternative) || includeBracketedParts(alternative),
@@ -43,7 +43,7 @@ export function getPrimaryVariant(text: string): string {
  * Pitch accent numbers (あめ①) are removed, and ～ is kept as "~".
  */
 export function listVariants(text: string): string[] {
-  if (PLAIN_SPELLING.test(text)) return [text];
+  if (isPlainText(text)) return [text];
   return listDistinctTexts([
     ...listBaseVariants(text),
     ...splitAlternatives(text).map(includeBracketedParts),

@@ -60,6 +60,13 @@ function buildException(base: Paradigm, pattern: RegExp, overrides: Partial<Endi
 
 const NO_VOICE_FORMS = { potential: undefined, passive: undefined, causative: undefined };
 
+/** The negative of ある replaces the whole verb, so its endings include `root`. */
+function buildAru(root: string): Paradigm {
+  const regular = buildGodan(GODAN_ROWS.る.replace(/\S+/g, (ending) => root + ending));
+  const pattern = new RegExp(`(^|[がてでにのはも~])${root}る$`);
+  return buildException(regular, pattern, { ...NO_VOICE_FORMS, nai: 'ない', nakatta: 'なかった' });
+}
+
 function listGodanParadigms(): Paradigm[] {
   const ru = buildGodan(GODAN_ROWS.る);
   const honorificVerb = /(いらっしゃ|おっしゃ|仰|くださ|下さ|なさ|ござ)る$/;
@@ -67,11 +74,7 @@ function listGodanParadigms(): Paradigm[] {
     { ...buildGodan('か き く け こ って'), pattern: /[い行逝]く$/ },
     { ...buildGodan('ゆか ゆき ゆく ゆけ ゆこ いって'), pattern: /ゆく$/ },
     { ...buildGodan('わ い う え お うて'), pattern: /(^[とこ]|[問請乞])う$/ },
-    buildException(ru, /(^|[がてでにのはも~])[あ有在]る$/, {
-      ...NO_VOICE_FORMS,
-      nai: 'ない',
-      nakatta: 'なかった',
-    }),
+    ...['あ', '有', '在'].map(buildAru),
     buildException(ru, honorificVerb, { masu: 'います', imperative: 'い' }),
     buildException(ru, /^[わ分]かる$/, { potential: undefined }),
     ...Object.values(GODAN_ROWS).map(buildGodan),

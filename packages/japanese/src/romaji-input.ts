@@ -19,8 +19,10 @@ function convertSyllables(romaji: string): string {
       .replace(/nn(?![aiueo])'?/g, "n'")
       // Hepburn spellings that wanakana lacks: shimbun, matcha, tsudzuku.
       .replace(/m(?=[bmp])/g, "n'")
-      .replace(/tch/g, 'cch')
-      .replace(/dzu/g, 'du'),
+      .replace(/tc/g, 'cc')
+      .replace(/dzu/g, 'du')
+      // A doubled consonant is っ even before its vowel is typed.
+      .replace(/([b-df-hj-lp-tv-z])(?=\1)/g, 'っ'),
   );
 }
 

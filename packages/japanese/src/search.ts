@@ -1,4 +1,4 @@
-import { removePunctuation } from './characters';
+import { isPlainText, removePunctuation } from './characters';
 import { listDictionaryForms, type DictionaryForm } from './deinflection';
 import { listSpellings, PARTS_OF_SPEECH, type Headword } from './headword';
 import { findLemma } from './lemma';
@@ -36,6 +36,7 @@ export function buildSearchText(word: Headword & { meaning: string; note: string
   const terms = listVariants(word.kana).map(buildRomajiKey);
   for (const spelling of listSpellings(word)) {
     terms.push(normalizeSearchText(spelling));
+    if (isPlainText(spelling)) continue;
     for (const variant of listVariants(spelling)) {
       terms.push(removePunctuation(normalizeSearchText(variant)));
     }

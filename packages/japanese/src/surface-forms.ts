@@ -41,5 +41,12 @@ function inflectLemma({ text, pos }: DictionaryForm): SurfaceForm[] {
 /** Lists how `text`, one spelling without notation, can appear in a sentence. */
 export function listSurfaceForms(text: string, pos: PartOfSpeech): SurfaceForm[] {
   const lemmas = pos === 'expression' ? listPhraseLemmas(text) : listWordLemmas(text, pos);
-  return [{ text, isBareStem: false }, ...lemmas.flatMap(inflectLemma)];
+  const forms = [{ text, isBareStem: false }, ...lemmas.flatMap(inflectLemma)];
+  // The noun of 勉強する also stands alone: 勉強をする.
+  if (pos === 'verb3' && /.する$/.test(text))
+    forms.push({ text: text.slice(0, -2), isBareStem: true });
+  // The ない of a pattern (あまり～ない) stands for any negative.
+  if (text === 'ない')
+    forms.push({ text: pos === 'i-adj' ? 'ありません' : 'ません', isBareStem: false });
+  return forms;
 }
