@@ -1,0 +1,7 @@
+export * from './auth';
+export * from './backups';
+export * from './common';
+export * from './dictionary';
+export * from './entry-key';
+export * from './errors';
+export * from './limits';
