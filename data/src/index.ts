@@ -1,0 +1,5 @@
+export { rankEntries, type RankedEntry } from './commonness';
+export { readDictionaryEntries, type DictionaryEntry } from './dictionary';
+export { DATA_DIRECTORY } from './directories';
+export { readTextbookVolumes, type TextbookVolume } from './textbooks';
+export { convertToTraditional } from './traditional';
