@@ -1,0 +1,58 @@
+import { buildEntryKey } from '@wakaba/contracts';
+import {
+  DATA_DIRECTORY,
+  rankEntries,
+  readDictionaryEntries,
+  readTextbookVolumes,
+} from '@wakaba/data';
+import { sql } from 'kysely';
+import type { Database } from '../database/connection';
+import { computeSha256 } from '../hash';
+import type { Entry } from './entry';
+import { insertEntries, rewriteDictionary, splitIntoBatches } from './store';
+import { listEntryTerms } from './terms';
+
+/** Reads data/dictionary, most common first. */
+export function readBuiltInEntries(): Entry[] {
+  return rankEntries(readDictionaryEntries(DATA_DIRECTORY), readTextbookVolumes(DATA_DIRECTORY))
+    .sort((left, right) => left.commonnessRank - right.commonnessRank)
+    .map(({ kana, kanji, pos, meaning, exampleJa, exampleZh }) => ({
+      kana,
+      kanji,
+      pos,
+      meaning,
+      exampleJa,
+      exampleZh,
+    }));
+}
+
+async function isLoaded(database: Database, checksum: string): Promise<boolean> {
+  const version = await database.selectFrom('dictionaryVersion').selectAll().executeTakeFirst();
+  return version?.checksum === checksum;
+}
+
+/**
+ * Replaces the built-in entries, and any imported entry with one of their keys. Returns false when
+ * the database already holds `entries`.
+ */
+export async function loadBuiltInEntries(database: Database, entries: Entry[]): Promise<boolean> {
+  // The terms are included, so that a change to a text rule also rebuilds the index.
+  const checksum = computeSha256(JSON.stringify([entries, entries.map(listEntryTerms)]));
+  if (await isLoaded(database, checksum)) return false;
+
+  return rewriteDictionary(database, async (transaction) => {
+    // Another process can have loaded them while this one waited for the lock.
+    if (await isLoaded(transaction, checksum)) return false;
+
+    await sql`
+      delete from dictionary_entries
+      where source = 'built-in' or entry_key = any(${entries.map(buildEntryKey)})
+    `.execute(transaction);
+    const rows = entries.map((entry, rank) => ({ ...entry, rank, source: 'built-in' as const }));
+    for await (const batch of splitIntoBatches(rows)) await insertEntries(transaction, batch);
+
+    await transaction.deleteFrom('dictionaryVersion').execute();
+    await transaction.insertInto('dictionaryVersion').values({ checksum }).execute();
+    return true;
+  });
+}

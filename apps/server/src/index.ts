@@ -1,0 +1,6 @@
+export { registerApi, type ApiOptions } from './api';
+export { connectDatabase, isDatabaseReachable, type Database } from './database/connection';
+export { readBuiltInEntries } from './dictionary/built-in';
+export { importEntries } from './dictionary/import';
+export type { Entry } from './dictionary/entry';
+export { createApp, type App } from './http/app';
