@@ -6,7 +6,7 @@ import { MAX_BACKUP_BYTES } from '@wakaba/contracts';
 import { ApiError } from '../http/api-error';
 
 /** Invalid gzip data, gzip data that ends before the body does, or a client that disconnected. */
-const BODY_ERROR_CODE = /^(Z_|ERR_STREAM_PREMATURE_CLOSE|ECONNRESET)/;
+const BODY_ERROR_CODE = /^(Z_|ABORT_ERR|ERR_STREAM_PREMATURE_CLOSE|ECONNRESET)/;
 
 async function* limitSize(chunks: AsyncIterable<Buffer>): AsyncIterable<Buffer> {
   let byteCount = 0;
