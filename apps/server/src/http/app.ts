@@ -14,7 +14,7 @@ export type App = ReturnType<typeof createApp>;
 
 /** Returns a Fastify instance without routes; `registerApi` adds them. */
 export function createApp(options: Pick<FastifyServerOptions, 'logger' | 'trustProxy'> = {}) {
-  return fastify({
+  const app = fastify({
     ...options,
     requestTimeout: REQUEST_TIMEOUT_MS,
     bodyLimit: MAX_JSON_BODY_BYTES,
@@ -23,8 +23,14 @@ export function createApp(options: Pick<FastifyServerOptions, 'logger' | 'trustP
     frameworkErrors: (error, _request, reply) => {
       sendApiError(reply, new ApiError('invalid_request', error.message));
     },
-  })
-    .setValidatorCompiler(validatorCompiler)
-    .setSerializerCompiler(serializerCompiler)
-    .withTypeProvider<ZodTypeProvider>();
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+
+  // Closing ends only the connections that are idle at that moment. One that was busy would
+  // otherwise delay the shutdown until its keep-alive timeout.
+  app.addHook('onResponse', async () => {
+    if (!app.server.listening) app.server.closeIdleConnections();
+  });
+  return app.withTypeProvider<ZodTypeProvider>();
 }
