@@ -1,0 +1,43 @@
+/** Dependencies that are published as ES modules, Flow or TypeScript and need Babel. */
+const TRANSFORMED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@exodus/bytes',
+  'kysely',
+  'nativewind',
+  'opencc-js',
+  'standard-navigation',
+];
+
+function createProject(preset, displayName, testMatch) {
+  return {
+    preset,
+    displayName,
+    testMatch: [`<rootDir>/${testMatch}`],
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/testing/setup-screens.tsx'],
+    moduleNameMapper: { '\\.css$': '<rootDir>/testing/empty-module.ts' },
+    transformIgnorePatterns,
+  };
+}
+
+const transformIgnorePatterns = [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/**/*.test.ts'],
+      transformIgnorePatterns,
+    },
+    createProject('jest-expo/ios', 'ios', '**/*.test.tsx'),
+    createProject('jest-expo/android', 'android', '**/*.acceptance.test.tsx'),
+  ],
+};
