@@ -1,0 +1,39 @@
+import { openSettings } from 'expo-linking';
+import { getLocales } from 'expo-localization';
+import { hide } from 'expo-splash-screen';
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { Appearance, AppState, Platform } from 'react-native';
+
+import type { ThemePreference } from '../models/settings/settings';
+
+/** The operating system around the app. */
+export interface System {
+  /** The name and version, such as "iOS 19.1". */
+  getDescription(): string;
+  /** The user's preferred languages, most preferred first. */
+  getLanguageTags(): string[];
+  /** Sets the theme of native views (keyboard, pickers) and the colour behind the root view. */
+  applyTheme(preference: ThemePreference, backgroundColor: string): void;
+  hideSplashScreen(): void;
+  openAppSettings(): Promise<void>;
+  /** Calls `listener` whenever the app returns to the foreground. Returns the unsubscriber. */
+  subscribeToForeground(listener: () => void): () => void;
+}
+
+export const deviceSystem: System = {
+  getDescription: () =>
+    Platform.OS === 'android' ? `Android ${Platform.constants.Release}` : `iOS ${Platform.Version}`,
+  getLanguageTags: () => getLocales().map((locale) => locale.languageTag),
+  applyTheme(preference, backgroundColor) {
+    Appearance.setColorScheme(preference === 'system' ? 'unspecified' : preference);
+    void setBackgroundColorAsync(backgroundColor);
+  },
+  hideSplashScreen: hide,
+  openAppSettings: openSettings,
+  subscribeToForeground(listener) {
+    const subscription = AppState.addEventListener('change', (state) => {
+      if (state === 'active') listener();
+    });
+    return () => subscription.remove();
+  },
+};
