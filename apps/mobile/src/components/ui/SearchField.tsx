@@ -1,0 +1,68 @@
+import { useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TextInput, View } from 'react-native';
+
+import { SHADOWS } from '../../theme/theme';
+import { useTheme } from '../../theme/ThemeProvider';
+import { Icon } from './Icon';
+import { IconButton } from './IconButton';
+import { MAX_FONT_SCALE } from './Text';
+
+interface SearchFieldProps {
+  /** Also the label for screen readers. */
+  placeholder: string;
+  onChangeText: (text: string) => void;
+  initialText?: string;
+  autoFocus?: boolean;
+}
+
+/** Uncontrolled, for the reason given on `TextFieldProps`. */
+export function SearchField({
+  placeholder,
+  onChangeText,
+  initialText = '',
+  autoFocus,
+}: SearchFieldProps) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  const [defaultText] = useState(initialText);
+  const [hasText, setHasText] = useState(initialText !== '');
+
+  function handleChangeText(text: string) {
+    setHasText(text !== '');
+    onChangeText(text);
+  }
+
+  function clearText() {
+    inputRef.current?.clear();
+    handleChangeText('');
+  }
+
+  return (
+    <View
+      className="flex-row items-center gap-2 rounded-row bg-surface pl-4 pr-1"
+      style={SHADOWS.card}
+    >
+      <Icon name="search" />
+      <TextInput
+        ref={inputRef}
+        role="searchbox"
+        aria-label={placeholder}
+        placeholder={placeholder}
+        defaultValue={defaultText}
+        autoFocus={autoFocus}
+        autoCapitalize="none"
+        returnKeyType="search"
+        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        placeholderTextColor={colors.muted}
+        cursorColor={colors.primary}
+        onChangeText={handleChangeText}
+        className="min-h-[52px] min-w-0 flex-1 text-[15px] text-foreground outline-none"
+      />
+      {hasText && (
+        <IconButton icon="close-circle" label={t('common.clearSearch')} onPress={clearText} />
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,17 @@
+export { backup } from './backup';
+export { common } from './common';
+export { csv } from './csv';
+export { dictionary } from './dictionary';
+export { imageExport } from './image-export';
+export { practice } from './practice';
+export { purchase } from './purchase';
+export { reminder } from './reminder';
+export { settings } from './settings';
+export { speech } from './speech';
+export { statistics } from './statistics';
+export { textbook } from './textbook';
+export { watch } from './watch';
+export { word } from './word';
+export { wordDetail } from './word-detail';
+export { wordImport } from './word-import';
+export { wordbook } from './wordbook';

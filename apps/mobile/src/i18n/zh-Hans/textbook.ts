@@ -1,0 +1,1 @@
+export const textbook = {} as const;

@@ -1,0 +1,6 @@
+import { create } from 'zustand';
+
+import { parseSettings, type Settings } from '../models/settings/settings';
+
+/** Filled from storage before the first screen renders. Change it with `useUpdateSettings`. */
+export const useSettingsStore = create<Settings>(() => parseSettings({}, 'zh-Hans'));
