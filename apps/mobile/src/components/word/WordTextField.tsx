@@ -1,0 +1,44 @@
+import { useState } from 'react';
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import type { WordForm } from '../../hooks/word/useWordForm';
+import { wordErrorSchema } from '../../models/word/word';
+import { TextField, type TextFieldProps } from '../ui/TextField';
+
+type TextFieldName = 'kana' | 'kanji' | 'meaning' | 'note';
+
+interface WordTextFieldProps extends Omit<TextFieldProps, 'label'> {
+  form: WordForm;
+  name: TextFieldName;
+  /** The field that the return key moves to. */
+  nextName?: TextFieldName;
+}
+
+export function WordTextField({ form, name, nextName, error, ...fieldProps }: WordTextFieldProps) {
+  const { t } = useTranslation();
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control: form.control, name });
+  // A `defaultValue` that followed `value` would be written back to the native field while typing.
+  const [initialText] = useState(value);
+  const validationError =
+    fieldState.error && t(`word.errors.${wordErrorSchema.parse(fieldState.error.message)}`);
+
+  return (
+    <TextField
+      {...fieldProps}
+      ref={ref}
+      label={t(`word.fields.${name}`)}
+      placeholder={t(`word.form.placeholders.${name}`)}
+      defaultValue={initialText}
+      error={error ?? validationError}
+      onChangeText={onChange}
+      onBlur={onBlur}
+      returnKeyType={nextName ? 'next' : 'default'}
+      submitBehavior={nextName ? 'submit' : 'newline'}
+      onSubmitEditing={nextName && (() => form.setFocus(nextName))}
+    />
+  );
+}
