@@ -1,0 +1,32 @@
+/** Chosen with `?scenario=a,b` in the browser, and from the developer menu on a phone. */
+export const SCENARIOS = [
+  'sampleLibrary',
+  'largeLibrary',
+  'databaseFailure',
+  'offline',
+  'permissionDenied',
+  'noJapaneseVoice',
+  'noMailAccount',
+  'fixtureDictionary',
+  'dictionaryTimeout',
+  'dictionaryError',
+  'fullVersion',
+  'purchaseCancelled',
+  'purchasePending',
+  'storeUnreachable',
+  'storeUnavailable',
+  'memoryBackup',
+  'backupUnauthorized',
+  'backupLimitReached',
+  'backupTimeout',
+  'watchNotPaired',
+  'watchAppNotInstalled',
+] as const;
+
+export type Scenario = (typeof SCENARIOS)[number];
+export type Scenarios = ReadonlySet<Scenario>;
+
+export function parseScenarios(commaSeparatedNames: string | null): Scenarios {
+  const names = commaSeparatedNames?.split(',') ?? [];
+  return new Set(SCENARIOS.filter((scenario) => names.includes(scenario)));
+}

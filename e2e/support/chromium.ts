@@ -1,0 +1,14 @@
+import { existsSync } from 'node:fs';
+import path from 'node:path';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+
+export function findChromiumPath(): string {
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidates = directories.flatMap((directory) =>
+    EXECUTABLE_NAMES.map((name) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  if (!executablePath) throw new Error('Chromium is not on PATH, and CHROMIUM_PATH is not set');
+  return executablePath;
+}
