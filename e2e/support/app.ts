@@ -6,6 +6,8 @@ const LONG_PRESS_MS = 700;
 
 /** `parameters` are the preview's URL query, such as `{ scenario: 'sampleLibrary' }`. */
 export async function openApp(page: Page, parameters: Record<string, string> = {}) {
+  // Against a running dev server, Fast Refresh would restart the app in the middle of a test.
+  await page.routeWebSocket(/.*/, () => {});
   await page.goto(`/?${new URLSearchParams(parameters)}`);
   await page.getByRole('button').first().waitFor({ timeout: 60_000 });
 }

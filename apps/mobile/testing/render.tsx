@@ -12,6 +12,8 @@ import { saveSettings } from '../src/services/settings/settings-storage';
 import { TEST_TIME } from './factories';
 import { resetStores } from './zustand-mock';
 
+/** The tab navigator updates its state 32 ms after a tab appears. */
+const TAB_TRANSITION_MS = 50;
 const TAB_NAMES = ['WordList', 'Wordbooks', 'PracticeSetup', 'Statistics', 'Settings'];
 
 // The five-minute cache timers of TanStack Query must not keep Jest from exiting.
@@ -52,13 +54,18 @@ export async function renderWithProviders(device, routeName = 'WordList', params
     : [{ name: 'Tabs' }, route];
   device.app = render(<App services={device.services} initialNavigationState={{ routes }} />);
   await screen.findAllByRole('button');
+  await advanceTime(TAB_TRANSITION_MS);
   await flushUpdates();
+}
+
+function advanceTime(delayMs) {
+  return act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 }
 
 /** Lets pending queries, mutations and the renders that follow them finish. */
 export async function flushUpdates() {
   for (let round = 0; round < 3; round += 1) {
-    await act(() => new Promise((resolve) => setTimeout(resolve, 0)));
+    await advanceTime(0);
   }
 }
 

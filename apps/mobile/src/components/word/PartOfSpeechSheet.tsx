@@ -9,7 +9,7 @@ const EXAMPLE_WORDS: Record<PartOfSpeech, string> = {
   noun: '学生',
   verb1: '書く',
   verb2: '食べる',
-  verb3: 'する・来る',
+  verb3: '来る',
   'i-adj': '高い',
   'na-adj': '静か',
   adverb: 'ゆっくり',

@@ -7,7 +7,7 @@ import { buildSearchCondition, selectMatchingWords } from './word-filter';
 
 export const WORD_PAGE_SIZE = 50;
 
-const SORT_COLUMNS = {
+export const SORT_COLUMNS = {
   createdAt: 'createdAt',
   kana: 'kanaSortKey',
   stars: 'stars',
@@ -35,13 +35,18 @@ export function listWords(
 
   let query = selectMatchingWords(database, filter);
   if (exactPatterns.length > 0) query = query.orderBy(buildSearchCondition(exactPatterns), 'desc');
-  return query
+  const page = query
     .select(['id', 'kana', 'kanji', 'meaning', 'pos', 'stars', 'accuracy'])
-    .select([firstWordbookName, wordbookCount])
     .orderBy(SORT_COLUMNS[sortKey], (order) => order[sortDir]().nullsLast())
     .orderBy('sequence')
     .limit(WORD_PAGE_SIZE)
-    .offset(offset)
+    .offset(offset);
+
+  // The outer query looks up wordbooks for the rows of the page only, not for every match.
+  return database
+    .selectFrom(page.as('words'))
+    .selectAll()
+    .select([firstWordbookName, wordbookCount])
     .execute();
 }
 
