@@ -9,8 +9,8 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { computeSha256 } from '../hash';
 import type { Entry } from './entry';
+import { buildFragments } from './fragments';
 import { insertEntries, rewriteDictionary, splitIntoBatches } from './store';
-import { listEntryTerms } from './terms';
 
 /** Reads data/dictionary, most common first. */
 export function readBuiltInEntries(): Entry[] {
@@ -36,8 +36,11 @@ async function isLoaded(database: Database, checksum: string): Promise<boolean> 
  * the database already holds `entries`.
  */
 export async function loadBuiltInEntries(database: Database, entries: Entry[]): Promise<boolean> {
-  // The terms are included, so that a change to a text rule also rebuilds the index.
-  const checksum = computeSha256(JSON.stringify([entries, entries.map(listEntryTerms)]));
+  // The fragments are included, so that a change to a text rule also rebuilds the index.
+  const entryHashes = entries.map((entry) =>
+    computeSha256(JSON.stringify([entry, ...buildFragments(entry)])),
+  );
+  const checksum = computeSha256(entryHashes.join());
   if (await isLoaded(database, checksum)) return false;
 
   return rewriteDictionary(database, async (transaction) => {

@@ -23,6 +23,8 @@ const SENTENCES = [
   ['もうしこむ|申し込む', 'verb1', '試験を申し込んだ。'],
   ['しずか|静か', 'na-adj', '静かな町です。'],
   ['おばあさん|', 'noun', 'おばあさんは元気です。'],
+  ['こんなん|困難', 'noun', '困難を乗り越えた。'],
+  ['かぜ|風邪', 'noun', '風邪で休みます。'],
 ] as const;
 
 const { database } = await setUpTestServer([
@@ -75,6 +77,10 @@ it.each([
   ['a homophone', 'はし|橋', ['橋を渡ります。']],
   ['a compound or a counter', 'ひ|日', ['日が沈みます。', '雨の日は家にいます。']],
   ['a form shared with another verb', 'いく|行く', ['学校へ行きます。']],
+  ['only the stem of the verb', 'でる|出る', []],
+  ['the word as okurigana', 'かける|', []],
+  ['the verb inside a compound verb', 'こえる|越える', []],
+  ['the verb of the noun', 'やすみ|休み', []],
   ['a longer katakana word', 'パン|', ['今朝パンを食べました。']],
   ['a longer hiragana word', 'これ|', ['これは本です。']],
 ])('omits a sentence with %s', async (_description, entryKey, expected) => {

@@ -1,7 +1,12 @@
 import { MAX_QUERY_LENGTH } from '@wakaba/contracts';
-import { isLatinTerm } from './terms';
+import { splitMeaning } from '@wakaba/japanese';
+import type { Entry } from './entry';
+import { isLatinTerm, listEntryTerms } from './terms';
 
-/** Hits are ordered by this. `equivalent` is an inflected form, or romaji of another vowel length. */
+/**
+ * Hits are ordered by this. `equivalent` is a whole term that is weaker evidence: an inflected form,
+ * romaji of another vowel length, or a sense after the first (吃 means 食べる before いただく).
+ */
 export const MATCH_CLASS = { exact: 0, equivalent: 1, prefix: 2, infix: 3 } as const;
 
 /** Two kana or Chinese characters, or six Latin letters. */
@@ -37,7 +42,7 @@ function listSuffixes(word: string): string[] {
  * is a fragment, so a substring search is a prefix range scan. Every short substring is one too, so
  * the hits of a short query are adjacent in the index and already in result order.
  */
-export function buildFragments(terms: string[]): Map<string, number> {
+export function buildFragments(entry: Entry): Map<string, number> {
   const fragments = new Map<string, number>();
   function addFragment(text: string, matchClass: number): void {
     // No query is longer, and a B-tree row is limited to about 2,700 bytes.
@@ -45,8 +50,10 @@ export function buildFragments(terms: string[]): Map<string, number> {
     fragments.set(fragment, Math.min(matchClass, fragments.get(fragment) ?? matchClass));
   }
 
+  const terms = listEntryTerms(entry);
+  const primaryTerms = listEntryTerms({ ...entry, meaning: splitMeaning(entry.meaning)[0] ?? '' });
   for (const term of terms) {
-    addFragment(term, MATCH_CLASS.exact);
+    addFragment(term, primaryTerms.includes(term) ? MATCH_CLASS.exact : MATCH_CLASS.equivalent);
     for (const prefix of listShortPrefixes(term)) addFragment(prefix, MATCH_CLASS.prefix);
   }
   const words = new Set(terms.flatMap((term) => term.match(WORD) ?? []));

@@ -13,6 +13,7 @@ const { database } = await setUpTestServer([
   buildEntry('ちゅうがっこう|中学校', 'noun', '初中'),
   buildEntry('がっこうせいかつ|学校生活', 'noun', '校园生活'),
   buildEntry('がっこう|学校', 'noun', '学校'),
+  buildEntry('いただく|', 'verb1', '得到；吃'),
   buildEntry('たべる|食べる', 'verb2', '吃'),
   buildEntry('いく|行く', 'verb1', '去'),
   buildEntry('たかい|高い', 'i-adj', '高的；（价格）昂贵'),
@@ -82,6 +83,10 @@ describe('order', () => {
 
   it('puts an exact match before an inflection of the right verb class', async () => {
     expect(await searchHeadwords('きって')).toEqual(['切手', '切る']);
+  });
+
+  it('puts a first sense before a later sense of a more common word', async () => {
+    expect(await searchHeadwords('吃')).toEqual(['食べる', 'いただく']);
   });
 
   it('puts romaji with the typed vowel length first', async () => {

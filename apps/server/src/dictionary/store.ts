@@ -4,7 +4,6 @@ import type { Database } from '../database/connection';
 import type { Tables } from '../database/tables';
 import type { Entry } from './entry';
 import { buildFragments } from './fragments';
-import { listEntryTerms } from './terms';
 
 /** An entry takes 9 of the 65,535 parameters that a statement can have. */
 const BATCH_SIZE = 1000;
@@ -34,7 +33,7 @@ export async function insertEntries(transaction: Database, batch: NewEntry[]): P
     .execute();
 
   const rows = entries.flatMap(({ id, rank, ...word }) =>
-    Array.from(buildFragments(listEntryTerms(word)), ([fragment, matchClass]) => ({
+    Array.from(buildFragments(word), ([fragment, matchClass]) => ({
       id,
       rank,
       matchClass,

@@ -1,4 +1,5 @@
 import {
+  containsKanji,
   findWordInSentence,
   type Headword,
   type PartOfSpeech,
@@ -12,6 +13,9 @@ const PLAIN_WORD = /^\p{L}+$/u;
 const HIRAGANA_WORD = /^[ぁ-ゖ]+$/;
 /** Two adjacent characters that belong to one compound or one number with its counter. */
 const COMPOUND_PAIR = /^([\p{Script=Han}\p{N}]{2}|[ァ-ヺー]{2})$/u;
+/** The end of the first verb of a compound, which the segmenter splits off: 乗り in 乗り越える. */
+const VERB_STEM_END = /\p{Script=Han}[きぎしちびみりえけげせめれ]$/u;
+const POLITE_ENDING_START = /^ま(す|した|して|しょう|せん)/;
 
 const segmenter = new Intl.Segmenter('ja', { granularity: 'word' });
 
@@ -44,15 +48,30 @@ function isWordBoundary(sentence: string, index: number): boolean {
   return segmenter.segment(sentence).containing(index)?.index === index;
 }
 
+function isSeparateWord(sentence: string, { start, end }: TextRange): boolean {
+  const precedingText = sentence.slice(0, start);
+  // The かける of 出かける.
+  const isOkurigana =
+    containsKanji(precedingText.slice(-1)) && HIRAGANA_WORD.test(sentence.charAt(start));
+  return (
+    isWordBoundary(sentence, start) &&
+    isWordBoundary(sentence, end) &&
+    !isOkurigana &&
+    !VERB_STEM_END.test(precedingText) &&
+    // The noun 休み is not in 休みます.
+    !POLITE_ENDING_START.test(sentence.slice(end))
+  );
+}
+
 /**
  * True when `sentence` has `word` as a word of its own (日 is not in 日曜日), and none of
  * `similarWords` explains the same text (行った is a form of both 行く and 行う).
  */
 export function containsWord(sentence: string, word: Headword, similarWords: Headword[]): boolean {
   const range = findWrittenForm(word, sentence);
-  if (!range || !isWordBoundary(sentence, range.start) || !isWordBoundary(sentence, range.end)) {
-    return false;
-  }
+  if (!range || !isSeparateWord(sentence, range)) return false;
+  // One character of a longer word, such as the 出 of 出る, also starts many other words.
+  if (range.end - range.start === 1 && getWrittenForm(word).length > 1) return false;
   return !similarWords.some((other) => {
     const otherRange = findWrittenForm(other, sentence);
     const coversRange =
