@@ -11,32 +11,27 @@ export function buildSearchCondition(patterns: string[]): Expression<SqlBool> {
   return builder.or(patterns.map((pattern) => sql<SqlBool>`instr(searchText, ${pattern}) > 0`));
 }
 
-function buildScopeCondition(scope: WordScope): Expression<SqlBool> {
-  const linkedWordIds = builder.selectFrom('wordbookWords').select('wordId');
-  switch (scope.kind) {
-    case 'all':
-      return builder.lit(true);
-    case 'unfiled':
-      return builder('words.id', 'not in', linkedWordIds);
-    case 'inWordbook':
-      return builder('words.id', 'in', linkedWordIds.where('wordbookId', '=', scope.wordbookId));
-    case 'notInWordbook':
-      return builder(
-        'words.id',
-        'not in',
-        linkedWordIds.where('wordbookId', '=', scope.wordbookId),
-      );
-  }
+function buildScopeCondition(scope: WordScope, isSearch: boolean): Expression<SqlBool> {
+  if (scope.kind === 'all') return builder.lit(true);
+
+  let links = builder.selectFrom('wordbookWords').select('wordId');
+  if (scope.kind !== 'unfiled') links = links.where('wordbookId', '=', scope.wordbookId);
+  const isLinked = builder.exists(links.whereRef('wordId', '=', 'words.id'));
+  if (scope.kind !== 'inWordbook') return builder.not(isLinked);
+
+  // A search scans the words in storage order and looks up links for its matches only.
+  return isSearch ? isLinked : builder('words.id', 'in', links);
 }
 
 /** Starts a query on the words that match `filter`. */
 export function selectMatchingWords(database: Database, filter: WordFilter) {
   const { scope, searchQuery = '', stars = [], partsOfSpeech = [] } = filter;
   const searchPatterns = buildSearchPatterns(searchQuery).partial;
+  const isSearch = searchPatterns.length > 0;
 
   let query = database.selectFrom('words');
-  if (scope) query = query.where(buildScopeCondition(scope));
-  if (searchPatterns.length > 0) query = query.where(buildSearchCondition(searchPatterns));
+  if (scope) query = query.where(buildScopeCondition(scope, isSearch));
+  if (isSearch) query = query.where(buildSearchCondition(searchPatterns));
   if (stars.length > 0) query = query.where('stars', 'in', stars);
   if (partsOfSpeech.length > 0) query = query.where('pos', 'in', partsOfSpeech);
   return query;
