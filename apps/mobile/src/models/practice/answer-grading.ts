@@ -1,0 +1,38 @@
+import {
+  convertRomajiToHiragana,
+  listAcceptedAnswers,
+  normalizeAnswer,
+  type Headword,
+} from '@wakaba/japanese';
+
+import { MAX_FIELD_LENGTHS } from '../word/word';
+import type { GradedAnswer, PracticeWord } from './practice-session';
+import { listEquivalentWords } from './synonyms';
+
+/** Romaji takes up to three letters per kana. */
+export const MAX_ANSWER_LENGTH = 3 * MAX_FIELD_LENGTHS.kana;
+
+/** Returns the kana that an IME makes of `answerText`, or null when it has no Latin letter. */
+export function convertTypedRomaji(answerText: string): string | null {
+  const hasLatinLetter = /[a-z]/i.test(answerText.normalize('NFKD'));
+  return hasLatinLetter ? convertRomajiToHiragana(answerText.trim()) : null;
+}
+
+/** The unconverted text counts too, because a spelling can have Latin letters: Tシャツ, CD. */
+export function isAnswerCorrect(word: Headword, answerText: string): boolean {
+  const acceptedAnswers = listAcceptedAnswers(word);
+  return [answerText, convertTypedRomaji(answerText)].some(
+    (text) => text !== null && acceptedAnswers.includes(normalizeAnswer(text)),
+  );
+}
+
+/** Also accepts any of the `synonyms` that the prompt cannot distinguish from `word`. */
+export function gradeTypedAnswer(
+  word: PracticeWord,
+  synonyms: PracticeWord[],
+  answerText: string,
+): GradedAnswer {
+  const acceptedWords = [word, ...listEquivalentWords(word, synonyms)];
+  const isCorrect = acceptedWords.some((acceptedWord) => isAnswerCorrect(acceptedWord, answerText));
+  return { isCorrect, answerText };
+}

@@ -1,0 +1,67 @@
+import { buildSearchPatterns } from '@wakaba/japanese';
+import { sql, type Expression, type SqlBool } from 'kysely';
+
+import { selectValues } from '../../database/bulk';
+import type { Database } from '../../database/tables';
+import type { PracticeWord } from '../../models/practice/practice-session';
+import type { AccuracyBand, PracticeFilters } from '../../models/practice/practice-setup';
+import { hasCommonSense, listSenseKeys } from '../../models/practice/word-overlap';
+import type { Library } from '../library';
+import { buildSearchCondition, selectMatchingWords } from '../word/word-filter';
+
+export const PRACTICE_WORD_COLUMNS = ['id', 'kana', 'kanji', 'meaning', 'pos', 'stars'] as const;
+
+const ACCURACY_CONDITIONS: Record<AccuracyBand, Expression<SqlBool>> = {
+  low: sql`accuracy < 0.5`,
+  middle: sql`accuracy between 0.5 and 0.8`,
+  high: sql`accuracy > 0.8`,
+  neverPracticed: sql`accuracy is null`,
+};
+
+/** Starts a query on the words that match `filters`. */
+export function selectPool(database: Database, filters: PracticeFilters) {
+  const { wordbookIds, stars, accuracyBands, partsOfSpeech } = filters;
+
+  let query = selectMatchingWords(database, { stars, partsOfSpeech });
+  if (wordbookIds.length > 0) {
+    const linkedWordIds = database
+      .selectFrom('wordbookWords')
+      .select('wordId')
+      .where('wordbookId', 'in', selectValues(wordbookIds));
+    query = query.where('id', 'in', linkedWordIds);
+  }
+  if (accuracyBands.length > 0) {
+    query = query.where(({ or }) => or(accuracyBands.map((band) => ACCURACY_CONDITIONS[band])));
+  }
+  return query;
+}
+
+/** Returns the words in the order of `wordIds`, without those that have been deleted. */
+export async function listWordsByIds(
+  { database }: Library,
+  wordIds: string[],
+): Promise<PracticeWord[]> {
+  const words = await database
+    .selectFrom('words')
+    .select(PRACTICE_WORD_COLUMNS)
+    .where('id', 'in', selectValues(wordIds))
+    .execute();
+  const wordsById = new Map(words.map((word) => [word.id, word]));
+  return wordIds.flatMap((wordId) => wordsById.get(wordId) ?? []);
+}
+
+/** Lists the other words in the library that have a sense in common with `word`. */
+export async function listSynonyms(
+  { database }: Library,
+  word: PracticeWord,
+): Promise<PracticeWord[]> {
+  const patterns = listSenseKeys(word).flatMap((sense) => buildSearchPatterns(sense).exact);
+  const matches = await database
+    .selectFrom('words')
+    .select(PRACTICE_WORD_COLUMNS)
+    .where(buildSearchCondition(patterns))
+    .where('id', '!=', word.id)
+    .execute();
+  // The search text also holds spellings: the sense 手纸 matches the kanji 手紙, which means 信.
+  return matches.filter((match) => hasCommonSense(word, match));
+}
