@@ -54,12 +54,22 @@ interface PracticeAnswerTable {
   at: number;
 }
 
+/** At most one row: the library as it was before the last restore. */
+interface LibrarySnapshotTable {
+  id: 1;
+  createdAt: number;
+  wordCount: number;
+  /** A backup document, so that a schema migration does not have to rewrite it. */
+  documentText: string;
+}
+
 export interface Tables {
   words: WordTable;
   wordbooks: WordbookTable;
   wordbookWords: WordbookWordTable;
   practiceSessions: PracticeSessionTable;
   practiceAnswers: PracticeAnswerTable;
+  librarySnapshot: LibrarySnapshotTable;
 }
 
 export type Database = Kysely<Tables>;

@@ -85,4 +85,11 @@ export const initialSchema = [
   'create index practiceAnswersBySession on practiceAnswers (sessionId)',
   'create index practiceAnswersByWord on practiceAnswers (wordId)',
   'create index practiceAnswersByTime on practiceAnswers (at, correct)',
+
+  `create table librarySnapshot (
+    id integer primary key check (id = 1),
+    createdAt integer not null,
+    wordCount integer not null,
+    documentText text not null
+  ) strict`,
 ];
