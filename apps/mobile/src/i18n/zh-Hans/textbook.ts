@@ -1,1 +1,33 @@
-export const textbook = {} as const;
+export const textbook = {
+  title: '导入教材',
+  catalogHint: '选一册教材，整册、按课或挑单词导入。',
+  contentNotice: '词表按教材的课次整理，并非出版社原版；释义由 AI 模型编写。',
+  lesson: {
+    name: '第 {{numbers}} 课',
+    count: '{{count, number}} 课',
+    otherSelected: '其他课已选 {{count, number}}',
+  },
+  unit: {
+    name: '第 {{numbers}} 单元',
+    count: '{{count, number}} 单元',
+    otherSelected: '其他单元已选 {{count, number}}',
+  },
+  volumeCount: '共 {{count, number}} 册',
+  resume: '继续',
+  lastImport: '上次导入{{name}}',
+  selectNext: '继续{{name}}',
+  selectVolume: '导入整册',
+  inLibrary: '已在词库',
+  inLibraryCount: '{{count, number}} 个已在词库',
+  existingCount: '已有 {{count, number}} 个',
+  selectedRatio: '已选 {{selectedCount, number}}/{{wordCount, number}}',
+  openLesson: '查看{{name}}的单词',
+  filter: {
+    title: '按课练习',
+    volumes: '教材',
+    noFilter: '不限课次',
+    clear: '清除',
+    notImported: '还没有导入',
+    notImportedHint: '虚线框的课还没有单词在词库里，导入后才能练习。',
+  },
+} as const;
