@@ -4,7 +4,9 @@ import { createEmitter } from './emitter';
 
 export function createFakeSystem() {
   const foreground = createEmitter();
+  const openedUrls: string[] = [];
   const system = {
+    openedUrls,
     languageTags: ['zh-Hans-CN'],
     backgroundColor: '',
     isSplashScreenVisible: true,
@@ -20,6 +22,7 @@ export function createFakeSystem() {
     async openAppSettings() {
       system.settingsOpenCount += 1;
     },
+    openUrl: async (url: string) => void openedUrls.push(url),
     subscribeToForeground: foreground.addListener,
     enterForeground: foreground.emitEvent,
   };

@@ -1,4 +1,4 @@
-import { openSettings } from 'expo-linking';
+import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
@@ -16,6 +16,8 @@ export interface System {
   applyTheme(preference: ThemePreference, backgroundColor: string): void;
   hideSplashScreen(): void;
   openAppSettings(): Promise<void>;
+  /** Rejects when no app can open `url`. */
+  openUrl(url: string): Promise<unknown>;
   /** Calls `listener` whenever the app returns to the foreground. Returns the unsubscriber. */
   subscribeToForeground(listener: () => void): () => void;
 }
@@ -30,6 +32,7 @@ export const deviceSystem: System = {
   },
   hideSplashScreen: hide,
   openAppSettings: openSettings,
+  openUrl: openURL,
   subscribeToForeground(listener) {
     const subscription = AppState.addEventListener('change', (state) => {
       if (state === 'active') listener();
