@@ -16,6 +16,7 @@ import { createDevConfig } from '../config';
 import { createFakeServices } from '../fakes/fake-services';
 import { parseScenarios } from '../scenarios';
 import { browserFiles } from './files';
+import { browserPhotoLibrary } from './photo-library';
 import { browserSharing } from './sharing';
 import { browserViewCapture } from './view-capture';
 
@@ -42,6 +43,7 @@ function createBrowserServices(query: URLSearchParams): AppServices {
     clipboard: deviceClipboard,
     connectivity: createDeviceConnectivity(),
     files: browserFiles,
+    photoLibrary: browserPhotoLibrary,
     sharing: browserSharing,
     viewCapture: browserViewCapture,
     system: {

@@ -1,9 +1,9 @@
 import type { Sharing } from '@wakaba/mobile/src/platform/sharing';
 
-/** Logs shared text and downloads shared files. */
+/** Logs shared links and downloads shared files. */
 export const browserSharing: Sharing = {
-  async shareText(text) {
-    console.log(`Shared text: ${text}`);
+  async shareLink(message, url) {
+    console.log(`Shared link: ${message} ${url}`);
   },
   async shareFile(uri, fileType) {
     const link = document.createElement('a');

@@ -1,10 +1,10 @@
 export function createFakeSharing() {
-  const sharedTexts: string[] = [];
+  const sharedLinks: { message: string; url: string }[] = [];
   const sharedFileUris: string[] = [];
   return {
-    sharedTexts,
+    sharedLinks,
     sharedFileUris,
-    shareText: async (text: string) => void sharedTexts.push(text),
+    shareLink: async (message: string, url: string) => void sharedLinks.push({ message, url }),
     shareFile: async (uri: string) => void sharedFileUris.push(uri),
   };
 }

@@ -1,5 +1,5 @@
 import { shareAsync } from 'expo-sharing';
-import { Share } from 'react-native';
+import { Platform, Share } from 'react-native';
 
 const FILE_TYPES = {
   png: { mimeType: 'image/png', UTI: 'public.png' },
@@ -8,13 +8,14 @@ const FILE_TYPES = {
 
 /** The system share sheet. Cancelling it is not an error. */
 export interface Sharing {
-  shareText(text: string): Promise<void>;
+  shareLink(message: string, url: string): Promise<void>;
   shareFile(uri: string, fileType: keyof typeof FILE_TYPES): Promise<void>;
 }
 
 export const deviceSharing: Sharing = {
-  async shareText(message) {
-    await Share.share({ message });
+  async shareLink(message, url) {
+    // iOS shares `url` as a link item of its own. Android ignores that field.
+    await Share.share(Platform.OS === 'ios' ? { message, url } : { message: `${message}\n${url}` });
   },
   shareFile: (uri, fileType) => shareAsync(uri, FILE_TYPES[fileType]),
 };
