@@ -20,7 +20,7 @@ export type StackParamList = {
   EditWord: { wordId: string };
   WordDetail: { wordId: string };
   WordCard: { wordId: string };
-  OnlineSearch: { query?: string } | undefined;
+  OnlineSearch: { query?: string; wordbookId?: string } | undefined;
 
   Wordbook: { wordbookId: string };
   UnfiledWords: undefined;

@@ -30,6 +30,8 @@ const Stack = createNativeStackNavigator<StackParamList>();
 // No screen uses a modal presentation: on iOS it would cover the sheets and the toast.
 const SLIDE_UP = { animation: 'slide_from_bottom', animationDuration: 250 } as const;
 const PRACTICE = { animation: 'fade', animationDuration: 200, gestureEnabled: false } as const;
+// From iOS 26 a swipe anywhere goes back, which competes with dragging the stars or a slider.
+const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false } as const;
 
 export function StackNavigator() {
   return (
@@ -37,7 +39,7 @@ export function StackNavigator() {
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="AddWord" component={AddWordScreen} options={SLIDE_UP} />
       <Stack.Screen name="EditWord" component={EditWordScreen} options={SLIDE_UP} />
-      <Stack.Screen name="WordDetail" component={WordDetailScreen} />
+      <Stack.Screen name="WordDetail" component={WordDetailScreen} options={EDGE_SWIPE_ONLY} />
       <Stack.Screen name="WordCard" component={WordCardScreen} options={SLIDE_UP} />
       <Stack.Screen name="OnlineSearch" component={OnlineSearchScreen} />
       <Stack.Screen name="Wordbook" component={WordbookScreen} />
@@ -50,7 +52,11 @@ export function StackNavigator() {
       <Stack.Screen name="TextbookVolume" component={TextbookVolumeScreen} />
       <Stack.Screen name="TextbookLesson" component={TextbookLessonScreen} />
       <Stack.Screen name="CsvImport" component={CsvImportScreen} />
-      <Stack.Screen name="PronunciationSettings" component={PronunciationSettingsScreen} />
+      <Stack.Screen
+        name="PronunciationSettings"
+        component={PronunciationSettingsScreen}
+        options={EDGE_SWIPE_ONLY}
+      />
       <Stack.Screen name="ShareApp" component={ShareAppScreen} />
       <Stack.Screen name="About" component={AboutScreen} />
       <Stack.Screen name="DailyReminder" component={DailyReminderScreen} />

@@ -12,6 +12,8 @@ interface SearchFieldProps {
   /** Also the label for screen readers. */
   placeholder: string;
   onChangeText: (text: string) => void;
+  /** Called when the keyboard's search key is pressed. */
+  onSubmit?: () => void;
   initialText?: string;
   autoFocus?: boolean;
 }
@@ -20,6 +22,7 @@ interface SearchFieldProps {
 export function SearchField({
   placeholder,
   onChangeText,
+  onSubmit,
   initialText = '',
   autoFocus,
 }: SearchFieldProps) {
@@ -58,6 +61,7 @@ export function SearchField({
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         onChangeText={handleChangeText}
+        onSubmitEditing={onSubmit}
         className="min-h-[52px] min-w-0 flex-1 text-[15px] text-foreground outline-none"
       />
       {hasText && (

@@ -42,7 +42,7 @@ export function NoMatchState({
               variant="secondary"
               icon="globe-outline"
               label={t('word.list.searchOnline')}
-              onPress={() => navigation.navigate('OnlineSearch', { query })}
+              onPress={() => navigation.navigate('OnlineSearch', { query, wordbookId })}
             />
           </>
         )}
