@@ -4,6 +4,7 @@ import { createEmitter } from './emitter';
 
 export function createFakeSystem() {
   const foreground = createEmitter();
+  const background = createEmitter();
   const openedUrls: string[] = [];
   const system = {
     openedUrls,
@@ -25,6 +26,8 @@ export function createFakeSystem() {
     openUrl: async (url: string) => void openedUrls.push(url),
     subscribeToForeground: foreground.addListener,
     enterForeground: foreground.emitEvent,
+    subscribeToBackground: background.addListener,
+    enterBackground: background.emitEvent,
   };
   return system;
 }

@@ -2,7 +2,7 @@ import { openSettings, openURL } from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { hide } from 'expo-splash-screen';
 import { setBackgroundColorAsync } from 'expo-system-ui';
-import { Appearance, AppState, Platform } from 'react-native';
+import { Appearance, AppState, Platform, type AppStateStatus } from 'react-native';
 
 import type { ThemePreference } from '../models/settings/settings';
 
@@ -20,6 +20,15 @@ export interface System {
   openUrl(url: string): Promise<unknown>;
   /** Calls `listener` whenever the app returns to the foreground. Returns the unsubscriber. */
   subscribeToForeground(listener: () => void): () => void;
+  /** Calls `listener` as the app leaves the foreground. Returns the unsubscriber. */
+  subscribeToBackground(listener: () => void): () => void;
+}
+
+function subscribeToAppStates(states: AppStateStatus[], listener: () => void): () => void {
+  const subscription = AppState.addEventListener('change', (state) => {
+    if (states.includes(state)) listener();
+  });
+  return () => subscription.remove();
 }
 
 export const deviceSystem: System = {
@@ -33,10 +42,6 @@ export const deviceSystem: System = {
   hideSplashScreen: hide,
   openAppSettings: openSettings,
   openUrl: openURL,
-  subscribeToForeground(listener) {
-    const subscription = AppState.addEventListener('change', (state) => {
-      if (state === 'active') listener();
-    });
-    return () => subscription.remove();
-  },
+  subscribeToForeground: (listener) => subscribeToAppStates(['active'], listener),
+  subscribeToBackground: (listener) => subscribeToAppStates(['inactive', 'background'], listener),
 };
