@@ -7,8 +7,11 @@ import type { Speech } from '../../platform/speech';
 import { listJapaneseVoices } from '../../services/settings/japanese-voices';
 import { requestConfirmation } from '../../stores/dialog-store';
 import { useSettingsStore } from '../../stores/settings-store';
+import { useSpeechStore } from '../../stores/speech-store';
 import { showToast } from '../../stores/toast-store';
 import { useServices } from '../useServices';
+
+const SILENT_MODE_HINT_INTERVAL_MS = 6 * 60 * 60 * 1000;
 
 /** Always stale, because a voice can be installed or removed while the app is in the background. */
 function createVoicesQuery(speech: Speech) {
@@ -19,34 +22,55 @@ function createVoicesQuery(speech: Speech) {
   });
 }
 
-/** `voices` is undefined while loading. `selectedVoice` is null without a Japanese voice. */
+/**
+ * `voices` is undefined while loading. `selectedVoice` is null without a Japanese voice.
+ * A voice without a display name gets a numbered one.
+ */
 export function useJapaneseVoices() {
-  const { data: voices } = useQuery(createVoicesQuery(useServices().speech));
+  const { t } = useTranslation();
+  const { data: installedVoices } = useQuery(createVoicesQuery(useServices().speech));
   const voiceId = useSettingsStore((settings) => settings.voiceId);
+  const voices = installedVoices?.map((voice, index) => ({
+    ...voice,
+    name: voice.name === voice.id ? t('speech.numberedVoice', { position: index + 1 }) : voice.name,
+  }));
   return { voices, selectedVoice: selectVoice(voices ?? [], voiceId) };
 }
 
 export function usePronunciation() {
   const { t } = useTranslation();
-  const { speech } = useServices();
+  const { speech, clock } = useServices();
   const queryClient = useQueryClient();
 
-  function explainVoiceInstallation(): void {
+  function explainVoiceInstallation(title: string = t('speech.noVoiceTitle')): void {
     void requestConfirmation({
-      title: t('speech.noVoiceTitle'),
+      title,
       message: t(Platform.OS === 'android' ? 'speech.installOnAndroid' : 'speech.installOnIos'),
       confirmLabel: t('common.acknowledge'),
       cancelLabel: null,
     });
   }
 
-  /** Never speaks without a Japanese voice. Automatic playback then skips the explanation. */
+  /** The iOS silent switch can mute speech without an error, and an app cannot read its state. */
+  function showSilentModeHint(): void {
+    const time = clock.getTime();
+    const elapsedMs = time - useSpeechStore.getState().silentModeHintAt;
+    if (Platform.OS !== 'ios' || elapsedMs < SILENT_MODE_HINT_INTERVAL_MS) return;
+    useSpeechStore.setState({ silentModeHintAt: time });
+    showToast({ tone: 'info', message: t('speech.silentModeHint') });
+  }
+
+  /** Never speaks without a Japanese voice. Automatic playback shows no explanation or hint. */
   async function speakText(text: string, { isAutomatic = false } = {}): Promise<void> {
     const { voiceId, speechRate } = useSettingsStore.getState();
     try {
       const voice = selectVoice(await queryClient.fetchQuery(createVoicesQuery(speech)), voiceId);
-      if (voice) await speech.speakUtterance({ text, voiceId: voice.id, rate: speechRate });
-      else if (!isAutomatic) explainVoiceInstallation();
+      if (!voice) {
+        if (!isAutomatic) explainVoiceInstallation();
+        return;
+      }
+      if (!isAutomatic) showSilentModeHint();
+      await speech.speakUtterance({ text, voiceId: voice.id, rate: speechRate });
     } catch {
       showToast({ tone: 'error', message: t('speech.failed') });
     }

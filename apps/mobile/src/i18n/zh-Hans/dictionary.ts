@@ -1,1 +1,31 @@
-export const dictionary = {} as const;
+export const dictionary = {
+  title: '在线查词',
+  placeholder: '输入日语、中文或罗马字',
+  hitCount: '{{count}} 个结果，点按即可添加',
+  hitLimitReached: '只显示最相关的 {{count}} 个结果，点按即可添加',
+  inLibrary: '已添加',
+  openWord: '已添加，打开「{{word}}」',
+  missingHit: '没有想要的？手动添加',
+  addManually: '手动添加',
+  addQueryManually: '手动添加「{{query}}」',
+  recentSearches: '最近搜索',
+  clearRecentSearches: '清空',
+  queryKindsTitle: '可以这样查',
+  queryKinds: {
+    kana: { name: '假名', sample: 'さくら' },
+    kanji: { name: '汉字', sample: '手紙' },
+    romaji: { name: '罗马字', sample: 'tomodachi' },
+    meaning: { name: '中文', sample: '图书馆' },
+    inflection: { name: '活用形', sample: '食べました' },
+  },
+  noHitsTitle: '词典里没有找到',
+  noHitsMessage: '换一种写法试试，或者自己填写这个单词。',
+  invalidQueryTitle: '这段文字无法查询',
+  invalidQueryMessage: '请输入一个单词或短语，最多 {{count}} 个字。',
+  failures: {
+    offline: { title: '在线查词需要联网', message: '联网后会自动查询，也可以先自己填写。' },
+    unreachable: { title: '在线查词需要联网', message: '连不上词典，请检查网络后重试。' },
+    timeout: { title: '在线查词需要联网', message: '连接超时，请检查网络后重试。' },
+    serverError: { title: '词典暂时无法使用', message: '请稍后重试，也可以先自己填写。' },
+  },
+} as const;

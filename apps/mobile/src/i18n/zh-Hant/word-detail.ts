@@ -1,3 +1,65 @@
 import type { Translation } from '../translation';
 
-export const wordDetail: Translation<'wordDetail'> = {};
+export const wordDetail: Translation<'wordDetail'> = {
+  saveCard: '儲存卡片',
+  delete: '刪除單字',
+  examples: {
+    title: '例句',
+    showAll: '全部 {{count}} 句',
+    loading: '正在查詢例句…',
+    emptyTitle: '暫無例句',
+    emptyMessage: '遇到好句子時，可以記在筆記裡。',
+    writeNote: '寫筆記',
+    failures: {
+      offline: { title: '離線', message: '連上網路後會自動顯示例句。' },
+      unreachable: { title: '離線', message: '連不上字典，請檢查網路。' },
+      timeout: { title: '離線', message: '連線逾時，請檢查網路。' },
+      serverError: { title: '例句載入失敗', message: '字典暫時無法使用。' },
+    },
+  },
+  conjugation: {
+    title: '活用',
+    showAll: '全部活用',
+    tableTitle: '「{{word}}」的活用',
+    unavailableTitle: '暫無活用表',
+    unavailableMessage: '寫成辭書形並選對詞性後就會顯示。',
+    edit: '去修改',
+    forms: {
+      masu: 'ます形',
+      desu: 'です形',
+      te: 'て形',
+      nai: 'ない形',
+      ta: 'た形',
+      nakatta: '過去否定',
+      ba: '假定形',
+      potential: '可能形',
+      volitional: '意志形',
+      imperative: '命令形',
+      passive: '被動形',
+      causative: '使役形',
+      adverbial: '修飾動詞',
+      attributive: '修飾名詞',
+    },
+  },
+  progress: {
+    title: '學習進度',
+    stages: { new: '未練習', learning: '學習中', mastered: '已掌握' },
+    accuracy: '正確率',
+    attempts: '已練習',
+    attemptCount: '{{count, number}} 次',
+    nextReview: '下次複習',
+    tomorrow: '明天',
+    daysLater: '{{count, number}} 天後',
+  },
+  wordbooks: {
+    choose: '選擇單字本',
+    open: '開啟單字本 {{name}}',
+    empty: '還沒有加入任何單字本。',
+  },
+  history: {
+    source: '來源',
+    createdAt: '新增時間',
+    lastPracticedAt: '上次練習',
+  },
+  sources: { manual: '手動新增', search: '線上查單字', textbook: '教材', csv: 'CSV 匯入' },
+};

@@ -1,4 +1,4 @@
-import { isJapaneseVoice, type Voice } from '../../models/settings/voice';
+import { compareVoices, isJapaneseVoice, type Voice } from '../../models/settings/voice';
 import type { Speech } from '../../platform/speech';
 
 const RETRY_DELAY_MS = 300;
@@ -10,5 +10,5 @@ export async function listJapaneseVoices(speech: Speech): Promise<Voice[]> {
     await new Promise((resolve) => setTimeout(resolve, RETRY_DELAY_MS));
     voices = await speech.listVoices();
   }
-  return voices.filter(isJapaneseVoice);
+  return voices.filter(isJapaneseVoice).sort(compareVoices);
 }
