@@ -11,9 +11,21 @@ export interface Confirmation {
 
 interface DialogState {
   request: { confirmation: Confirmation; resolve: (isConfirmed: boolean) => void } | null;
+  /** Counts every open dialog, including the one that shows `request`. */
+  openDialogCount: number;
 }
 
-export const useDialogStore = create<DialogState>(() => ({ request: null }));
+export const useDialogStore = create<DialogState>(() => ({ request: null, openDialogCount: 0 }));
+
+export function changeOpenDialogCount(difference: 1 | -1): void {
+  useDialogStore.setState((state) => ({ openDialogCount: state.openDialogCount + difference }));
+}
+
+/** Whether a dialog other than a confirmation is open. Such a dialog may hold typed text. */
+export function isFormDialogOpen(): boolean {
+  const { request, openDialogCount } = useDialogStore.getState();
+  return openDialogCount > (request ? 1 : 0);
+}
 
 export function resolveConfirmation(isConfirmed: boolean): void {
   useDialogStore.getState().request?.resolve(isConfirmed);

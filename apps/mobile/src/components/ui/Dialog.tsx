@@ -1,8 +1,9 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { Modal, ScrollView, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { changeOpenDialogCount } from '../../stores/dialog-store';
 import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
 import { Text } from './Text';
 
@@ -15,6 +16,13 @@ interface DialogProps extends DisclosureProps {
 
 export function Dialog({ isOpen, onClose, title, message, children }: DialogProps) {
   const theme = useTheme();
+
+  useEffect(() => {
+    if (!isOpen) return;
+    changeOpenDialogCount(1);
+    return () => changeOpenDialogCount(-1);
+  }, [isOpen]);
+
   if (!isOpen) return null;
 
   return (

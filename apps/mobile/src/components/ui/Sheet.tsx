@@ -38,6 +38,8 @@ export interface SheetProps extends DisclosureProps {
   title: string;
   /** Shows "Done" in place of the close icon, for sheets whose choices apply as they are made. */
   hasDoneButton?: boolean;
+  /** Pass false when `children` handle vertical drags themselves, as a picker wheel does. */
+  isContentDraggable?: boolean;
   children: ReactNode;
 }
 
@@ -45,7 +47,14 @@ export interface SheetProps extends DisclosureProps {
  * A bottom sheet as high as its content. `children` are mounted only while it is open, and render
  * at the root of the app, outside the screen's own contexts.
  */
-export function Sheet({ isOpen, onClose, title, hasDoneButton = false, children }: SheetProps) {
+export function Sheet({
+  isOpen,
+  onClose,
+  title,
+  hasDoneButton = false,
+  isContentDraggable = true,
+  children,
+}: SheetProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { height } = useWindowDimensions();
@@ -78,6 +87,7 @@ export function Sheet({ isOpen, onClose, title, hasDoneButton = false, children 
       ref={modalRef}
       accessible={false}
       stackBehavior="push"
+      enableContentPanningGesture={isContentDraggable}
       animationConfigs={ANIMATION}
       maxDynamicContentSize={height * MAX_HEIGHT_RATIO}
       backdropComponent={Backdrop}
