@@ -1,1 +1,46 @@
-export const reminder = {} as const;
+export const reminder = {
+  daily: {
+    title: '每日提醒',
+    description: '每天到点提醒你练习',
+    time: '提醒时间',
+    notificationTitle: '该练单词了',
+    notificationBody: '花几分钟，练一练「{{name}}」。',
+    hint: '点开通知，就能练习所选的单词本。',
+    emptySource: '「{{name}}」里还没有单词，添加后才能练习。',
+  },
+  interval: {
+    title: '单词提醒',
+    description: '每隔一段时间推送一个单词',
+    frequency: '提醒间隔',
+    minutes: '每 {{count}} 分钟',
+    dailyCount: '每天 {{count}} 条',
+    activeFrom: '开始时间',
+    activeTo: '结束时间',
+    nextDay: '次日 {{time}}',
+    equalTimes: '开始和结束时间不能相同，请重新选择。',
+    notificationTitle: '记一个单词',
+    lastNotificationLine: '这是最后一条了，打开应用即可继续接收。',
+    hint: '点开通知，就能查看这个单词。每次打开应用都会续排提醒，长时间不打开则会暂停。',
+    emptySource: '「{{name}}」里还没有单词，添加后才会推送。',
+  },
+  source: '单词本',
+  openOptions: '设置{{title}}',
+  preview: {
+    title: '通知预览',
+    next: '下一条：{{dateTime}}',
+    tomorrow: '明天 {{time}}',
+    turnedOff: '开启后，你会收到这样的通知',
+    notAllowed: '允许通知后才能收到',
+  },
+  permission: {
+    denied: '请在系统设置中允许通知',
+    undetermined: '允许通知后，提醒才会生效',
+    allow: '允许',
+  },
+  tap: {
+    alreadyPracticing: '你已经在练习了，先完成这一组吧。',
+    workInProgress: '这里的操作还没完成，现在离开不会保留。',
+    practiceNow: '去练习',
+  },
+  scheduleFailed: '提醒没能更新，可能不会按时送达。',
+} as const;

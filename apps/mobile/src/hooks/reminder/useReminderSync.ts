@@ -1,0 +1,43 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { createReminderScheduler } from '../../services/reminder/reminder-scheduler';
+import { useLibraryRevisionStore } from '../../stores/library-revision-store';
+import { useReminderStore } from '../../stores/reminder-store';
+import { useLibrary } from '../useLibrary';
+import { useServices } from '../useServices';
+import { useReminderSettings } from './useReminderSettings';
+
+/** Short, because timers stop when the learner leaves the app after a change. */
+const LIBRARY_DEBOUNCE_MS = 500;
+
+/** Rebuilds the schedule at launch, in the foreground, and when settings or the library change. */
+export function useReminderSync(): void {
+  const library = useLibrary();
+  const { notifications, system } = useServices();
+  const [scheduler] = useState(() => createReminderScheduler(library, notifications));
+  const settings = useReminderSettings();
+  const rebuildRequestCount = useReminderStore((state) => state.rebuildRequestCount);
+
+  const rebuildSchedule = useEffectEvent(() => {
+    scheduler.rebuildSchedule(settings).then(
+      () => useReminderStore.setState({ hasRebuildFailed: false }),
+      () => useReminderStore.setState({ hasRebuildFailed: true }),
+    );
+  });
+
+  useEffect(() => rebuildSchedule(), [settings, rebuildRequestCount]);
+
+  useEffect(() => system.subscribeToForeground(() => rebuildSchedule()), [system]);
+
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    const unsubscribe = useLibraryRevisionStore.subscribe(() => {
+      clearTimeout(timer);
+      timer = setTimeout(() => rebuildSchedule(), LIBRARY_DEBOUNCE_MS);
+    });
+    return () => {
+      unsubscribe();
+      clearTimeout(timer);
+    };
+  }, []);
+}
