@@ -34,6 +34,8 @@ export const initialSchema = [
   'create index wordsByDuplicateKey on words (duplicateKey)',
   'create index wordsByDueAt on words (dueAt) where dueAt is not null',
   'create index wordsByKana on words (kanaSortKey)',
+  `create index wordsByWrongCount on words (attemptCount - correctCount desc, correctCount)
+    where attemptCount > correctCount`,
   // Ties are in ascending `sequence` in both directions, so a column with many ties needs one
   // index per direction.
   'create index wordsByCreatedAtAsc on words (createdAt)',
