@@ -1,0 +1,11 @@
+import { formatAnswerText } from './answer-text';
+
+it.each([
+  ['kipu', 'C', 'きぷ（kipu）'],
+  ['きぷ', 'C', 'きぷ'],
+  ['切手', 'C', '切手'],
+  ['T恤', 'B_kanaToZh', 'T恤'],
+  ['卡拉OK', 'B_kanaToZh', '卡拉OK'],
+])('formats %s in mode %s as %s', (answerText, mode, expectedText) => {
+  expect(formatAnswerText(answerText, mode)).toBe(expectedText);
+});
