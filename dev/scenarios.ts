@@ -21,6 +21,7 @@ export const SCENARIOS = [
   'backupTimeout',
   'watchNotPaired',
   'watchAppNotInstalled',
+  'watchTransferFailure',
 ] as const;
 
 export type Scenario = (typeof SCENARIOS)[number];
