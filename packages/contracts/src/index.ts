@@ -1,4 +1,5 @@
 export * from './auth';
+export * from './backup-document';
 export * from './backups';
 export * from './common';
 export * from './dictionary';
