@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAutoPlay } from '../../hooks/practice/useAutoPlay';
 import { useRoundActions } from '../../hooks/practice/useRoundActions';
@@ -19,13 +20,14 @@ import { PromptCard } from './PromptCard';
 const OPTION_LETTERS = 'ABCD';
 
 /** The header, options and feedback. The card gets the rest, so answering moves no option. */
-const RESERVED_HEIGHT = 600;
+const RESERVED_HEIGHT = 520;
 
 /** Mode B: choose the kana for a meaning, or the meaning for kana. */
 export function ChoiceRound({ round, mode }: { round: Round; mode: ChoiceMode }) {
   const { word, options, answer } = round;
   const { t } = useTranslation();
-  const { height } = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const safeHeight = useWindowDimensions().height - insets.top - insets.bottom;
   const { submitAnswer, showNextRound } = useRoundActions(round);
   const isKanaPrompt = mode === 'B_kanaToZh';
   useAutoPlay(word.kana, isKanaPrompt || answer !== null);
@@ -48,12 +50,14 @@ export function ChoiceRound({ round, mode }: { round: Round; mode: ChoiceMode })
 
   return (
     <PracticeBody footer={footer} footerVariant={answer ? 'raised' : 'transparent'}>
-      <View style={{ minHeight: Math.max(0, height - RESERVED_HEIGHT) }}>
+      <View style={{ minHeight: Math.max(0, safeHeight - RESERVED_HEIGHT) }}>
         <PromptCard word={word}>
           <View className="grow items-center justify-center gap-2">
             {isKanaPrompt ? (
               <>
-                <Furigana word={{ kana: word.kana, kanji: null }} />
+                <View testID="kana" className="self-stretch">
+                  <Furigana word={{ kana: word.kana, kanji: null }} />
+                </View>
                 <SpeakButton variant="subtle" text={word.kana} />
               </>
             ) : (

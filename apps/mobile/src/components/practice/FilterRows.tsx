@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLessonFilterLabel } from '../../hooks/textbook/useLessonFilterLabel';
 import { useDisclosure, type DisclosureProps } from '../../hooks/useDisclosure';
 import { useWordFilterLabels } from '../../hooks/word/useWordFilterLabels';
 import { useWordbooks } from '../../hooks/wordbook/useWordbookQueries';
 import { ACCURACY_BANDS, type PracticeFilters } from '../../models/practice/practice-setup';
 import { toggleValue } from '../../models/toggle-value';
+import { LessonFilterSheet } from '../textbook/LessonFilterSheet';
 import { ListRow } from '../ui/ListRow';
 import { FilterSheet } from '../ui/OptionSheet';
 import { Divider } from '../ui/RowGroup';
@@ -37,10 +39,11 @@ interface FilterRowsProps {
 }
 
 export function FilterRows({ filters, onChange }: FilterRowsProps) {
-  const { wordbookIds, stars, accuracyBands, partsOfSpeech } = filters;
+  const { wordbookIds, lessonIds, stars, accuracyBands, partsOfSpeech } = filters;
   const { t } = useTranslation();
   const { describeStars, describePartsOfSpeech } = useWordFilterLabels();
   const selectedWordbooks = useWordbooks()?.filter(({ id }) => wordbookIds.includes(id)) ?? [];
+  const lessonLabel = useLessonFilterLabel(lessonIds);
   const bandOptions = ACCURACY_BANDS.map((band) => ({
     value: band,
     label: t(`practice.setup.accuracyBands.${band}`),
@@ -66,6 +69,15 @@ export function FilterRows({ filters, onChange }: FilterRowsProps) {
               onPress: () => onChange({ wordbookIds: [] }),
             }}
             onSelect={({ id }) => onChange({ wordbookIds: toggleValue(wordbookIds, id) })}
+          />
+        )}
+      </FilterRow>
+      <FilterRow label={t('practice.setup.lessons')} value={lessonLabel}>
+        {(sheetProps) => (
+          <LessonFilterSheet
+            {...sheetProps}
+            lessonIds={lessonIds}
+            onChange={(values) => onChange({ lessonIds: values })}
           />
         )}
       </FilterRow>

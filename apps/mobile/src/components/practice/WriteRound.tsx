@@ -91,7 +91,7 @@ export function WriteRound({ round }: { round: Round }) {
               submitBehavior="submit"
               onChangeText={(text) => setAnswerText(text.trim())}
               onSubmitEditing={submitText}
-              className="text-center"
+              style={{ fontSize: 21, textAlign: 'center' }}
             >
               {!isTooLong && <KanaPreview answerText={answerText} />}
             </TextField>

@@ -1,4 +1,4 @@
-import { buildSearchPatterns } from '@wakaba/japanese';
+import { splitMeaning } from '@wakaba/japanese';
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { selectValues } from '../../database/bulk';
@@ -7,6 +7,7 @@ import type { PracticeWord } from '../../models/practice/practice-session';
 import type { AccuracyBand, PracticeFilters } from '../../models/practice/practice-setup';
 import { hasCommonSense, listSenseKeys } from '../../models/practice/word-overlap';
 import type { Library } from '../library';
+import { listLessonDuplicateKeys } from '../textbook/lesson-keys';
 import { buildSearchCondition, selectMatchingWords } from '../word/word-filter';
 
 export const PRACTICE_WORD_COLUMNS = ['id', 'kana', 'kanji', 'meaning', 'pos', 'stars'] as const;
@@ -20,7 +21,7 @@ const ACCURACY_CONDITIONS: Record<AccuracyBand, Expression<SqlBool>> = {
 
 /** Starts a query on the words that match `filters`. */
 export function selectPool(database: Database, filters: PracticeFilters) {
-  const { wordbookIds, stars, accuracyBands, partsOfSpeech } = filters;
+  const { wordbookIds, lessonIds, stars, accuracyBands, partsOfSpeech } = filters;
 
   let query = selectMatchingWords(database, { stars, partsOfSpeech });
   if (wordbookIds.length > 0) {
@@ -29,6 +30,9 @@ export function selectPool(database: Database, filters: PracticeFilters) {
       .select('wordId')
       .where('wordbookId', 'in', selectValues(wordbookIds));
     query = query.where('id', 'in', linkedWordIds);
+  }
+  if (lessonIds.length > 0) {
+    query = query.where('duplicateKey', 'in', selectValues(listLessonDuplicateKeys(lessonIds)));
   }
   if (accuracyBands.length > 0) {
     query = query.where(({ or }) => or(accuracyBands.map((band) => ACCURACY_CONDITIONS[band])));
@@ -55,13 +59,13 @@ export async function listSynonyms(
   { database }: Library,
   word: PracticeWord,
 ): Promise<PracticeWord[]> {
-  const patterns = listSenseKeys(word).flatMap((sense) => buildSearchPatterns(sense).exact);
+  const patterns = [...new Set([...splitMeaning(word.meaning), ...listSenseKeys(word)])];
   const matches = await database
     .selectFrom('words')
     .select(PRACTICE_WORD_COLUMNS)
     .where(buildSearchCondition(patterns))
     .where('id', '!=', word.id)
     .execute();
-  // The search text also holds spellings: the sense 手纸 matches the kanji 手紙, which means 信.
+  // The query matches substrings of any field: 票 also finds 邮票.
   return matches.filter((match) => hasCommonSense(word, match));
 }
