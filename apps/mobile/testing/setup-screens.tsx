@@ -1,8 +1,12 @@
 import { configure } from '@testing-library/react-native';
+import { TextDecoder } from 'node:util';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
 configure({ asyncUtilTimeout: 10_000 });
+
+// Where Node's Buffer exists, @exodus/bytes expects Node's TextDecoder, which jest-expo replaces.
+Object.assign(globalThis, { TextDecoder });
 
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottom-sheet-mock'));
 jest.mock('zustand', () => jest.requireActual('./zustand-mock'));
