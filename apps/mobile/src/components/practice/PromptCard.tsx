@@ -19,7 +19,7 @@ export function PromptCard({ word, children }: { word: PracticeWord; children: R
 
   return (
     <Card padding="none" className="grow px-4 pb-4 pt-2">
-      <View className="-ml-1 -mr-2 flex-row items-center justify-between">
+      <View className="-ml-2 -mr-3 flex-row items-center justify-between">
         <View className="shrink overflow-hidden">
           <StarRating
             value={stars}

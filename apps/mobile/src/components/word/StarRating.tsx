@@ -1,7 +1,7 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { useState } from 'react';
 
 import { useHaptics } from '../../hooks/useHaptics';
 import { STAR_LEVELS, type Stars } from '../../models/word/word';
@@ -22,7 +22,7 @@ interface StarRatingProps {
   namePosition?: 'left' | 'right' | 'below';
 }
 
-const LAYOUTS = { left: 'flex-row-reverse gap-1', right: 'flex-row gap-1', below: '' };
+const LAYOUTS = { left: 'flex-row-reverse gap-1', right: 'flex-row gap-0.5', below: '' };
 
 /** The one control for a word's importance: tap, drag, or adjust with a screen reader. */
 export function StarRating({ value, onChange, namePosition = 'right' }: StarRatingProps) {
@@ -78,7 +78,7 @@ export function StarRating({ value, onChange, namePosition = 'right' }: StarRati
           ))}
         </View>
       </GestureDetector>
-      <Text size="small" color="muted">
+      <Text size="small" color="muted" numberOfLines={1} className="shrink">
         {levelName}
       </Text>
     </View>
