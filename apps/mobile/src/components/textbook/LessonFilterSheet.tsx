@@ -8,10 +8,11 @@ import {
   useVolumeStatus,
   useVolumeSummaries,
 } from '../../hooks/textbook/useTextbookQueries';
-import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { useDisclosure, type DisclosureProps } from '../../hooks/useDisclosure';
 import { parseLessonId } from '../../models/textbook/textbook';
 import { toggleValue } from '../../models/toggle-value';
-import { Chip } from '../ui/Chip';
+import { ListRow } from '../ui/ListRow';
+import { OptionSheet } from '../ui/OptionSheet';
 import { QueryFallback } from '../ui/QueryFallback';
 import { Divider } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
@@ -33,6 +34,7 @@ export function LessonFilterSheet({ lessonIds, onChange, ...sheetProps }: Lesson
   const selectionLabel = useLessonFilterLabel(lessonIds);
   const lastImportedVolumeId = useLastImportedLesson()?.volumeId;
   const [openedVolumeId, setOpenedVolumeId] = useState<string>();
+  const volumeSheet = useDisclosure();
 
   const filteredVolumeIds = lessonIds.map((lessonId) => parseLessonId(lessonId).volumeId);
   const volumeId =
@@ -48,44 +50,49 @@ export function LessonFilterSheet({ lessonIds, onChange, ...sheetProps }: Lesson
   }
 
   return (
-    <Sheet {...sheetProps} hasDoneButton title={t('textbook.filter.title')}>
-      <View
-        role="radiogroup"
-        aria-label={t('textbook.filter.volumes')}
-        className="mb-2 flex-row flex-wrap gap-x-2"
-      >
-        {volumes.map(({ id, wordbookName }) => (
-          <Chip
-            key={id}
-            role="radio"
-            label={wordbookName}
-            icon={filteredVolumeIds.includes(id) && id !== volumeId ? 'checkmark' : undefined}
-            isSelected={id === volumeId}
-            onPress={() => setOpenedVolumeId(id)}
+    <>
+      <Sheet {...sheetProps} hasDoneButton title={t('textbook.filter.title')}>
+        <ListRow
+          icon="library"
+          label={t('textbook.filter.volumes')}
+          value={volumes.find(({ id }) => id === volumeId)?.wordbookName}
+          onPress={volumeSheet.open}
+        />
+        <Divider />
+        <View className="flex-row items-center gap-2 py-1">
+          <Text isBold numberOfLines={1} className="flex-1">
+            {selectionLabel ?? t('textbook.filter.noFilter')}
+          </Text>
+          <TextButton
+            label={t('textbook.filter.clear')}
+            isDisabled={lessonIds.length === 0}
+            onPress={() => changeLessons([])}
           />
-        ))}
-      </View>
-      <Divider />
-      <View className="flex-row items-center gap-2 py-1">
-        <Text isBold numberOfLines={1} className="flex-1">
-          {selectionLabel ?? t('textbook.filter.noFilter')}
-        </Text>
-        <TextButton
-          label={t('textbook.filter.clear')}
-          isDisabled={lessonIds.length === 0}
-          onPress={() => changeLessons([])}
-        />
-      </View>
-      {statusQuery.data ? (
-        <LessonGrid
-          volumeId={volumeId}
-          existingKeys={statusQuery.data.existingKeys}
-          selectedIds={lessonIds}
-          onToggle={(lessonId) => changeLessons(toggleValue(lessonIds, lessonId))}
-        />
-      ) : (
-        <QueryFallback query={statusQuery} />
-      )}
-    </Sheet>
+        </View>
+        {statusQuery.data ? (
+          <LessonGrid
+            volumeId={volumeId}
+            existingKeys={statusQuery.data.existingKeys}
+            selectedIds={lessonIds}
+            onToggle={(lessonId) => changeLessons(toggleValue(lessonIds, lessonId))}
+          />
+        ) : (
+          <QueryFallback query={statusQuery} />
+        )}
+      </Sheet>
+      <OptionSheet
+        {...volumeSheet.props}
+        title={t('textbook.filter.volumes')}
+        options={volumes.map(({ id, wordbookName }) => ({
+          value: id,
+          label: wordbookName,
+          description: filteredVolumeIds.includes(id)
+            ? t('textbook.filter.hasSelection')
+            : undefined,
+        }))}
+        value={volumeId}
+        onChange={setOpenedVolumeId}
+      />
+    </>
   );
 }

@@ -9,19 +9,26 @@ import { Text } from '../ui/Text';
 
 const TEXT_COLORS = {
   selected: 'primary-foreground',
-  imported: 'primary-subtle-foreground',
-  notImported: 'muted',
+  complete: 'primary-subtle-foreground',
+  partial: 'foreground',
+  empty: 'muted',
 } as const;
 
-const cellVariants = cva('min-h-11 items-center justify-center rounded-[14px] border', {
+const cellVariants = cva('min-h-11 items-center justify-center rounded-[14px] border py-1', {
   variants: {
     state: {
       selected: 'border-solid border-primary bg-primary',
-      imported: 'border-solid border-primary-subtle bg-primary-subtle',
-      notImported: 'border-dashed border-inactive bg-surface',
+      complete: 'border-solid border-primary-subtle bg-primary-subtle',
+      partial: 'border-solid border-inactive bg-surface',
+      empty: 'border-dashed border-inactive bg-surface',
     },
   },
 });
+
+function getImportState(existingCount: number, wordCount: number) {
+  if (existingCount === 0) return 'empty';
+  return existingCount < wordCount ? 'partial' : 'complete';
+}
 
 interface LessonGridProps {
   volumeId: string;
@@ -35,25 +42,27 @@ export function LessonGrid({ volumeId, existingKeys, selectedIds, onToggle }: Le
   const { t } = useTranslation();
   const { describeLessons } = useTextbookLabels();
   const volume = useTextbookVolume(volumeId);
-  const isImported = (lesson: TextbookLesson) => countExistingWords(lesson, existingKeys) > 0;
 
   function renderCell(lesson: TextbookLesson) {
     const isSelected = selectedIds.includes(lesson.id);
-    const importState = isImported(lesson) ? 'imported' : 'notImported';
-    const state = isSelected ? 'selected' : importState;
+    const existingCount = countExistingWords(lesson, existingKeys);
+    const state = isSelected ? 'selected' : getImportState(existingCount, lesson.words.length);
     return (
       <Pressable
         key={lesson.id}
         role="checkbox"
         aria-label={describeLessons(volume, [lesson.lessonNo])}
         aria-checked={isSelected}
-        accessibilityHint={isImported(lesson) ? lesson.title : t('textbook.filter.notImported')}
+        accessibilityHint={t('textbook.inLibraryCount', { count: existingCount })}
         onPress={() => onToggle(lesson.id)}
-        className="w-[16.6%] p-[3px] active:opacity-60"
+        className="w-[19.9%] p-[3px] active:opacity-60"
       >
         <View className={cellVariants({ state })}>
-          <Text isBold={state !== 'notImported'} color={TEXT_COLORS[state]}>
+          <Text isBold={state !== 'empty'} color={TEXT_COLORS[state]}>
             {lesson.lessonNo}
+          </Text>
+          <Text size="small" color={TEXT_COLORS[state]} numberOfLines={1} adjustsFontSizeToFit>
+            {existingCount}/{lesson.words.length}
           </Text>
         </View>
       </Pressable>
@@ -62,12 +71,10 @@ export function LessonGrid({ volumeId, existingKeys, selectedIds, onToggle }: Le
 
   return (
     <View className="gap-2">
+      <Text size="caption" color="muted">
+        {t('textbook.filter.countHint')}
+      </Text>
       <View className="-mx-[3px] flex-row flex-wrap">{volume.lessons.map(renderCell)}</View>
-      {!volume.lessons.every(isImported) && (
-        <Text size="caption" color="muted">
-          {t('textbook.filter.notImportedHint')}
-        </Text>
-      )}
     </View>
   );
 }

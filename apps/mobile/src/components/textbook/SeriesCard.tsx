@@ -48,7 +48,12 @@ export function SeriesCard({ series: { name, volumes }, onVolumePress }: SeriesC
           >
             <VolumeCover volume={volume} width={coverWidth} />
             <View className={hasSideCaptions ? 'shrink' : 'items-center'}>
-              <Text isBold size="caption" numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                isBold
+                size={hasSideCaptions ? 'body' : 'small'}
+                numberOfLines={1}
+                adjustsFontSizeToFit
+              >
                 {t(`textbook.${volume.lessonKind}.count`, { count: volume.lessonCount })}
               </Text>
               <Text size="small" color="muted" numberOfLines={1} adjustsFontSizeToFit>

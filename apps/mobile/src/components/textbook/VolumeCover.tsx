@@ -39,7 +39,6 @@ export function VolumeCover({ volume, width }: { volume: VolumeSummary; width: n
         </G>
         <Rect width={7} height={80} fill={coverColor} />
         <Rect width={7} height={80} fill={LIGHT_COLORS.foreground} opacity={0.25} />
-        <Rect x={27.5} y={35} width={12} height={2} rx={1} fill={LIGHT_COLORS['warning-subtle']} />
       </Svg>
       <Text
         isBold
@@ -49,7 +48,7 @@ export function VolumeCover({ volume, width }: { volume: VolumeSummary; width: n
         className="text-center"
         style={{
           marginLeft: 7 * scale,
-          marginTop: 11 * scale,
+          marginTop: 15 * scale,
           fontSize: 14 * scale,
           lineHeight: 20 * scale,
         }}

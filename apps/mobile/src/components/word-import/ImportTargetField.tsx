@@ -8,6 +8,7 @@ import { buildWordbookNameKey } from '../../models/wordbook/wordbook';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
 import { FieldLabel } from '../ui/TextField';
+import { getWordbookIcon } from '../wordbook/wordbook-icon';
 import { WordbookPicker } from '../wordbook/WordbookPicker';
 
 export interface ImportTargetFieldProps {
@@ -38,11 +39,11 @@ export function ImportTargetField({
     ? t('wordImport.newTarget', { name: target.name })
     : (targetWordbook ?? target).name;
   const newWordbookOption = {
-    icon: 'sparkles',
+    icon: getWordbookIcon(defaultTarget),
     label: t('wordImport.newTarget', { name: defaultTarget.name }),
     isChecked: isNewWordbook,
     onPress: () => onTargetChange(defaultTarget),
-  } as const;
+  };
 
   return (
     <>

@@ -27,7 +27,7 @@ export const textbook = {
     volumes: '教材',
     noFilter: '不限课次',
     clear: '清除',
-    notImported: '还没有导入',
-    notImportedHint: '虚线框的课还没有单词在词库里，导入后才能练习。',
+    hasSelection: '有选中的课',
+    countHint: '小字是词库里已有的词数，只练这些词。',
   },
 } as const;

@@ -29,7 +29,7 @@ export const textbook: Translation<'textbook'> = {
     volumes: '教材',
     noFilter: '不限課次',
     clear: '清除',
-    notImported: '還沒有匯入',
-    notImportedHint: '虛線框的課還沒有單字在單字庫裡，匯入後才能練習。',
+    hasSelection: '有選取的課',
+    countHint: '小字是單字庫裡已有的數量，只練這些單字。',
   },
 };
