@@ -14,14 +14,16 @@ function selectImportedWords(database: Database, volumeId?: string) {
   return volumeId === undefined ? query : query.where('sourceRef', 'like', `${volumeId}/%`);
 }
 
+function selectLastImportedWord(database: Database, volumeId?: string) {
+  return selectImportedWords(database, volumeId).orderBy('sequence', 'desc').limit(1);
+}
+
 export async function findLastImportedLesson(
   { database }: Library,
   volumeId?: string,
 ): Promise<LessonRef | null> {
-  const word = await selectImportedWords(database, volumeId)
+  const word = await selectLastImportedWord(database, volumeId)
     .select('sourceRef')
-    .orderBy('sequence', 'desc')
-    .limit(1)
     .executeTakeFirst();
   return word?.sourceRef ? parseLessonId(word.sourceRef) : null;
 }
@@ -37,9 +39,8 @@ async function findLastTarget(
   // The words of one import have the same `createdAt`.
   const lastImport = await selectImportedWords(database, volumeId)
     .select(({ fn }) => ['createdAt', fn.countAll<number>().as('wordCount')])
+    .where('createdAt', '=', selectLastImportedWord(database, volumeId).select('createdAt'))
     .groupBy('createdAt')
-    .orderBy(({ fn }) => fn.max('sequence'), 'desc')
-    .limit(1)
     .executeTakeFirst();
   if (!lastImport) return null;
 

@@ -14,9 +14,15 @@ export async function findWordIdsByKey(
   return new Map(words.map((word) => [word.duplicateKey, word.id]));
 }
 
+/** Returns those of `duplicateKeys` that the library has. Reads the index only. */
 export async function findExistingKeys(
-  library: Library,
+  { database }: Library,
   duplicateKeys: readonly string[],
 ): Promise<Set<string>> {
-  return new Set((await findWordIdsByKey(library, duplicateKeys)).keys());
+  const words = await database
+    .selectFrom('words')
+    .select('duplicateKey')
+    .where('duplicateKey', 'in', selectValues(duplicateKeys))
+    .execute();
+  return new Set(words.map((word) => word.duplicateKey));
 }
