@@ -72,6 +72,7 @@ export async function flushUpdates() {
 /** Presses the enabled control with `role` and `name` inside `container`, once it appears. */
 export async function pressControl(role, name, container = screen) {
   fireEvent.press(await container.findByRole(role, { name, disabled: false }));
+  if (role === 'tab') await advanceTime(TAB_TRANSITION_MS);
   await flushUpdates();
 }
 
