@@ -1,3 +1,109 @@
 import type { Translation } from '../translation';
 
-export const csv: Translation<'csv'> = {};
+export const csv: Translation<'csv'> = {
+  title: '匯入 CSV',
+  pickFile: '選擇檔案',
+  pickAgain: '重新選擇',
+  pickOther: '選擇其他檔案',
+  unnamedFile: '匯入的單字',
+  fields: {
+    word: '單字',
+    kana: '假名',
+    kanji: '漢字',
+    meaning: '釋義',
+    pos: '詞性',
+    stars: '星級',
+    note: '筆記',
+    ignored: '忽略',
+  },
+  guide: {
+    title: '把表格裡的單字帶進來',
+    message: '支援 Excel、WPS、Numbers 存的 CSV，以及 Anki 的文字檔。',
+    formatTitle: '表格這樣寫',
+    required: '假名和釋義必填，其餘可以不寫。',
+    header: '有標題列時欄位順序不限；沒有標題列時依序是假名、漢字、釋義、詞性、星級、筆記。',
+    limits: '存為「CSV UTF-8」，最多 {{rowCount, number}} 列、{{megabytes, number}} MB。',
+    openWith: '通訊軟體或雲端硬碟裡的檔案，也可以選「用其他 App 開啟」直接匯入。',
+    shareTemplate: '取得範本',
+  },
+  template: {
+    fileName: '單字表範本',
+    meanings: { verb: '吃', adjective: '安靜', noun: '便利商店' },
+    note: '第 10 課',
+  },
+  fileErrors: {
+    tooLarge: {
+      title: '檔案超過 {{megabytes, number}} MB',
+      message: '請拆成幾個小檔案，分別匯入。',
+    },
+    tooManyRows: {
+      title: '單字超過 {{rowCount, number}} 列',
+      message: '請拆成幾個小檔案，分別匯入。',
+    },
+    tooManyColumns: {
+      title: '表格超過 {{columnCount, number}} 欄',
+      message: '請每列只寫一個單字，刪掉用不到的欄後再選一次。',
+    },
+    workbook: {
+      title: '請先另存為 CSV',
+      message:
+        'Excel、WPS：檔案 › 另存新檔 › CSV UTF-8\nNumbers：檔案 › 輸出至 › CSV\nAnki：匯出 › 純文字筆記',
+    },
+    empty: { title: '檔案裡沒有單字', message: '請在表格裡每列寫一個單字，儲存後再選一次。' },
+    unreadable: {
+      title: '讀不到這個檔案',
+      message: '它可能已被移走，或還在雲端硬碟裡。請先儲存到手機，再選一次。',
+    },
+  },
+  encoding: {
+    title: '這個檔案不是 UTF-8 編碼',
+    message: '它是用哪種軟體儲存的？',
+    mismatch: '以「{{name}}」讀不出來，請換一種。',
+    current: '目前以「{{name}}」讀取，有亂碼就換一種。',
+    change: '更換編碼',
+    names: {
+      gb18030: '簡體中文 Excel',
+      big5: '繁體中文 Excel',
+      shift_jis: '日文 Excel',
+      'utf-16le': 'Unicode 文字',
+    },
+  },
+  preview: {
+    rowCount: '{{count, number}} 列',
+    size: '{{count, number}} KB',
+    importable: '可匯入',
+    duplicate: '重複',
+    invalid: '有錯誤',
+    title: '前 {{count, number}} 列預覽',
+    errorsTitle: '{{count, number}} 列有錯誤',
+    rowNumber: '第 {{rowNumber, number}} 列',
+    laterErrors: '後面還有 {{count, number}} 列有錯誤',
+    showErrors: '查看',
+    errorsHint: '這些列不會匯入。列號和表格裡的一致，改好後可以再匯入一次。',
+    showPreview: '返回預覽',
+    ignoredColumns: '已忽略的欄位：{{names}}',
+    unknownPos: '{{count, number}} 個詞性無法辨識，記為「其他」',
+    invalidStars: '{{count, number}} 個星級不是 1–5，記為 3 星',
+    duplicateHint: '重複的單字不再新增，只放進單字本',
+    lostCharacterHint: '有些字被 Excel 存成了「?」。請把原表格另存為「CSV UTF-8」後重新選擇。',
+  },
+  rowErrors: {
+    kanaContainsKanji: '假名欄裡有漢字，請調整欄位',
+    lostCharacters: '文字變成了 ?，請存為 CSV UTF-8',
+    formulaError: '儲存格是出錯的公式，請改成文字',
+    unclosedQuote: '缺少結尾的引號',
+    mergedRows: '多餘的引號把下面幾列併進了這一列',
+    extraCells: '多出了一欄，含逗號的內容請加引號',
+    singleColumn: '只有一欄，請用英文逗號分隔',
+  },
+  columns: {
+    title: '調整欄位',
+    hint: '至少要有「釋義」，以及「假名」或「單字」。',
+    wordHint: '可以帶讀音，如 宿題（しゅくだい）',
+    name: '第 {{columnNumber, number}} 欄',
+  },
+  export: {
+    empty: '還沒有可以匯出的單字',
+    failed: '無法產生檔案。請確認手機還有儲存空間後重試。',
+  },
+};
