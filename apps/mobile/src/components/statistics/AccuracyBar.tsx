@@ -1,4 +1,4 @@
-import { getDay, type Day } from 'date-fns';
+import { getDay } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
@@ -18,7 +18,7 @@ const CORNER_RADIUS = 10;
 const LABEL_PROPS = { numberOfLines: 1, adjustsFontSizeToFit: true };
 
 function getBarColor(accuracy: number | null, isToday: boolean): ColorToken {
-  if (accuracy === null) return 'border';
+  if (accuracy === null) return 'inactive';
   if (accuracy === 0) return 'danger';
   return isToday ? 'primary' : 'primary-light';
 }
@@ -28,6 +28,7 @@ export function AccuracyBar({ day, isToday }: { day: DailyCounts; isToday: boole
   const { t } = useTranslation();
   const { colors } = useTheme();
   const date = useDateFormat().formatDate(day.startAt);
+  const weekdayNames = t('statistics.chart.weekdays', { returnObjects: true });
   const accuracy = calculateAccuracy(day);
   const percentage = formatPercentage(accuracy);
   const height = Math.max(MIN_BAR_HEIGHT, Math.round((accuracy ?? 0) * MAX_BAR_HEIGHT));
@@ -59,7 +60,7 @@ export function AccuracyBar({ day, isToday }: { day: DailyCounts; isToday: boole
         />
       </Svg>
       <Text {...LABEL_PROPS} isBold={isToday} size="caption" color={isToday ? 'primary' : 'muted'}>
-        {isToday ? date : t(`statistics.chart.weekdays.${getDay(day.startAt) as Day}`)}
+        {isToday ? date : weekdayNames[getDay(day.startAt)]}
       </Text>
     </View>
   );

@@ -10,7 +10,7 @@ export const statistics = {
   },
   chart: {
     title: '每日正确率',
-    weekdays: { 0: '日', 1: '一', 2: '二', 3: '三', 4: '四', 5: '五', 6: '六' },
+    weekdays: ['日', '一', '二', '三', '四', '五', '六'],
     barLabel:
       '{{date}}，正确率 {{percentage}}，{{attemptCount, number}} 题答对 {{correctCount, number}} 题',
     emptyBarLabel: '{{date}}，没有练习',
@@ -29,8 +29,7 @@ export const statistics = {
   },
   answers: {
     title: '答题明细',
-    partialMessage:
-      '这次练习没有做完：计划 {{plannedCount, number}} 题，答了 {{answeredCount, number}} 题。',
+    partialMessage: '未完成：计划 {{plannedCount, number}} 题，答了 {{answeredCount, number}} 题。',
     wrongOnly: '只看答错',
     deletedWord: '单词已删除',
     notFoundTitle: '这条练习记录已经不在了',

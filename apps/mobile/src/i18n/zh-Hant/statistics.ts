@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const statistics: Translation<'statistics'> = {
   period: '最近 7 天',
-  emptyTitle: '還沒有練習記錄',
+  emptyTitle: '還沒有練習紀錄',
   emptyMessage: '練習之後，這裡會顯示每天的正確率\n和最常答錯的單字。',
   openPractice: '去練習',
   tiles: {
@@ -12,7 +12,7 @@ export const statistics: Translation<'statistics'> = {
   },
   chart: {
     title: '每日正確率',
-    weekdays: { 0: '日', 1: '一', 2: '二', 3: '三', 4: '四', 5: '五', 6: '六' },
+    weekdays: ['日', '一', '二', '三', '四', '五', '六'],
     barLabel:
       '{{date}}，正確率 {{percentage}}，{{attemptCount, number}} 題答對 {{correctCount, number}} 題',
     emptyBarLabel: '{{date}}，沒有練習',
@@ -25,16 +25,15 @@ export const statistics: Translation<'statistics'> = {
     practice: '練習這 {{count, number}} 個單字',
   },
   history: {
-    title: '練習記錄',
+    title: '練習紀錄',
     partial: '未完成',
     score: '{{answeredCount, number}} 題答對 {{correctCount, number}} 題',
   },
   answers: {
     title: '答題明細',
-    partialMessage:
-      '這次練習沒有做完：預計 {{plannedCount, number}} 題，答了 {{answeredCount, number}} 題。',
+    partialMessage: '未完成：預計 {{plannedCount, number}} 題，答了 {{answeredCount, number}} 題。',
     wrongOnly: '只看答錯',
     deletedWord: '單字已刪除',
-    notFoundTitle: '這筆練習記錄已經不在了',
+    notFoundTitle: '這筆練習紀錄已經不在了',
   },
 };

@@ -72,7 +72,7 @@ it('draws a chosen Chinese option in the system font', async () => {
 it('states the planned round count of a partial practice session', async () => {
   await openAnswers({ plannedCount: 20 });
 
-  expect(screen.getByText('这次练习没有做完：计划 20 题，答了 2 题。')).toBeOnTheScreen();
+  expect(screen.getByText('未完成：计划 20 题，答了 2 题。')).toBeOnTheScreen();
 });
 
 it('filters the list to the wrong answers', async () => {
