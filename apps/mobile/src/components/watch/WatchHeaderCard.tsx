@@ -9,7 +9,7 @@ export function WatchHeaderCard() {
   const { t } = useTranslation();
   return (
     <Card gradient="header" padding="none" className="flex-row items-center gap-1 pl-4 pr-5">
-      <View className="flex-1 gap-2 pl-1">
+      <View className="flex-1 gap-2">
         <Text isBold size="headword" color="header-foreground">
           {t('watch.headline')}
         </Text>

@@ -10,7 +10,7 @@ export const watch = {
     notPaired: { title: '还没有配对手表', message: '这部 iPhone 上没有找到 Apple Watch' },
     appNotInstalled: { title: '手表上还没有安装', message: '安装后，单词会自动同步过去' },
     notSent: { title: '等待首次同步', message: '单词马上会自动发送到手表' },
-    failed: { title: '上次同步没有成功', message: '请确认手机和手表都还有存储空间，再同步一次' },
+    failed: { title: '上次同步没有成功', message: '请检查手机和手表的存储空间' },
     sent: { title: '已发送 {{count, number}} 个单词', message: '上次发送：{{time}}' },
   },
   steps: {

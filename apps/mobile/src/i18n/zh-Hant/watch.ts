@@ -12,7 +12,7 @@ export const watch: Translation<'watch'> = {
     notPaired: { title: '還沒有配對手錶', message: '這支 iPhone 上找不到 Apple Watch' },
     appNotInstalled: { title: '手錶上還沒有安裝', message: '安裝後，單字會自動同步過去' },
     notSent: { title: '等待首次同步', message: '單字馬上會自動傳送到手錶' },
-    failed: { title: '上次同步沒有成功', message: '請確認手機和手錶都還有儲存空間，再同步一次' },
+    failed: { title: '上次同步沒有成功', message: '請檢查手機和手錶的儲存空間' },
     sent: { title: '已傳送 {{count, number}} 個單字', message: '上次傳送：{{time}}' },
   },
   steps: {

@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
+import { openBackups, restoreSeededBackup } from '../../../testing/backup-screens';
 import { insertWords } from '../../../testing/factories';
 import { createTestDevice, pressButton, renderWithProviders } from '../../../testing/render';
 
@@ -72,4 +73,13 @@ it('reports when Sync now cannot queue the snapshot', async () => {
   await pressButton('立即同步');
 
   expect(await screen.findByText('没能发送到手表，请重试')).toBeOnTheScreen();
+});
+
+it('sends a restored library without a visit to the Watch screen', async () => {
+  const { services } = await openBackups();
+  await waitFor(() => expect(services.watch.snapshots.at(-1)?.words).toHaveLength(5));
+
+  await restoreSeededBackup();
+
+  await waitFor(() => expect(services.watch.snapshots.at(-1)?.words).toHaveLength(3));
 });
