@@ -24,12 +24,25 @@ timeoutManager.setTimeoutProvider({
   clearInterval: (timer) => clearInterval(timer),
 });
 
+/**
+ * better-sqlite3 creates its rows outside Jest's VM context. TanStack Query keeps the identity of
+ * unchanged rows only when they are plain objects of this context, as those of expo-sqlite are.
+ */
+function createTestConnection() {
+  const connection = createNodeSqlConnection();
+  return {
+    ...connection,
+    readRows: async (statement, parameters) =>
+      Array.from(await connection.readRows(statement, parameters), (row) => ({ ...row })),
+  };
+}
+
 /** A phone with fake services and an empty in-memory database. Seed it through `library`. */
 export async function createTestDevice({
   scenarios = [],
   settings,
 }: { scenarios?: Scenario[]; settings?: Partial<Settings> } = {}) {
-  const connection = createNodeSqlConnection();
+  const connection = createTestConnection();
   const services = {
     ...createFakeServices(new Set(scenarios), TEST_TIME),
     generateId: randomUUID,
