@@ -48,6 +48,7 @@ export function ReminderSettingsCard() {
 
   return (
     <Card padding="rows">
+      <DeliveryBanner kinds={REMINDER_KINDS} className="pb-1 pt-3" />
       <RowGroup>
         <ReminderRow
           kind="daily"
@@ -60,7 +61,6 @@ export function ReminderSettingsCard() {
           onPress={() => navigation.navigate('IntervalReminder')}
         />
       </RowGroup>
-      <DeliveryBanner kinds={REMINDER_KINDS} className="pb-3" />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import debounce from 'lodash.debounce';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 import { createReminderScheduler } from '../../services/reminder/reminder-scheduler';
@@ -7,8 +8,8 @@ import { useLibrary } from '../useLibrary';
 import { useServices } from '../useServices';
 import { useReminderSettings } from './useReminderSettings';
 
-/** Short, because timers stop when the learner leaves the app after a change. */
-const LIBRARY_DEBOUNCE_MS = 500;
+/** Every practice answer is a library write. */
+const LIBRARY_DEBOUNCE_MS = 3000;
 
 /** Rebuilds the schedule at launch, in the foreground, and when settings or the library change. */
 export function useReminderSync(): void {
@@ -30,14 +31,14 @@ export function useReminderSync(): void {
   useEffect(() => system.subscribeToForeground(() => rebuildSchedule()), [system]);
 
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    const unsubscribe = useLibraryRevisionStore.subscribe(() => {
-      clearTimeout(timer);
-      timer = setTimeout(() => rebuildSchedule(), LIBRARY_DEBOUNCE_MS);
-    });
+    const debouncedRebuild = debounce(() => rebuildSchedule(), LIBRARY_DEBOUNCE_MS);
+    const unsubscribeFromLibrary = useLibraryRevisionStore.subscribe(debouncedRebuild);
+    // Timers stop in the background.
+    const unsubscribeFromBackground = system.subscribeToBackground(debouncedRebuild.flush);
     return () => {
-      unsubscribe();
-      clearTimeout(timer);
+      debouncedRebuild.cancel();
+      unsubscribeFromLibrary();
+      unsubscribeFromBackground();
     };
-  }, []);
+  }, [system]);
 }

@@ -1,8 +1,8 @@
 import type { StackParamList } from '../navigation';
 
 /**
- * The screens that a tapped reminder may close. They hold no selection or typed text, except for
- * Add Word and Edit Word, which ask before they close. A screen that is not listed stays open.
+ * The screens that a tapped reminder may close. They hold no unsaved input, except for Add Word
+ * and Edit Word, which ask before they close. A screen that is not listed stays open.
  */
 const CLOSABLE_ROUTES: readonly (keyof StackParamList)[] = [
   'Tabs',
