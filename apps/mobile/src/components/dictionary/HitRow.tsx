@@ -31,9 +31,11 @@ export function HitRow({ hit, existingWordId, onSelectHit, onOpenWord }: HitRowP
         className="flex-1 flex-row items-center gap-2.5 py-2.5 pl-4 pr-3 active:opacity-60"
       >
         <WordSummary word={hit}>
-          <View className="mt-0.5 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+          <View className="mt-0.5 flex-row items-start gap-2">
             <Badge label={posName} />
-            <Text numberOfLines={3}>{hit.meaning}</Text>
+            <Text numberOfLines={3} className="-mt-px flex-1">
+              {hit.meaning}
+            </Text>
           </View>
         </WordSummary>
         {existingWordId === undefined && <IconTile icon="add" size={34} />}

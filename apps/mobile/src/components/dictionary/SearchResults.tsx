@@ -16,7 +16,7 @@ export function SearchResults({ query, ...actions }: SearchActions & { query: st
   const manualEntryButton = (
     <Button
       icon="create-outline"
-      label={t('dictionary.addQueryManually', { query })}
+      label={t('dictionary.addManually')}
       onPress={actions.onAddManually}
     />
   );

@@ -1,15 +1,33 @@
 import { getSpokenText } from '@wakaba/japanese';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { useJapaneseVoices, usePronunciation } from '../../hooks/settings/usePronunciation';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
+import { IconButton } from '../ui/IconButton';
 import { Sheet } from '../ui/Sheet';
 import { NoVoiceBanner } from './NoVoiceBanner';
 import { SpeechRateSlider } from './SpeechRateSlider';
 import { VoiceOptions } from './VoiceOptions';
+
+/** On a narrower screen the voice's name would leave the slider too short to drag. */
+const MIN_WIDTH_FOR_VOICE_NAME = 375;
+
+function VoiceButton({ name, onPress }: { name: string; onPress: () => void }) {
+  const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
+  const label = t('speech.currentVoice', { name });
+  if (width / fontScale < MIN_WIDTH_FOR_VOICE_NAME) {
+    return <IconButton variant="surface" icon="people-outline" label={label} onPress={onPress} />;
+  }
+  return (
+    <View className="max-w-[104px]">
+      <Chip label={name} accessibilityLabel={label} trailingIcon="chevron-down" onPress={onPress} />
+    </View>
+  );
+}
 
 /** The play button for `kana`, with the speech rate and the voice. */
 export function PronunciationPanel({ kana }: { kana: string }) {
@@ -20,9 +38,8 @@ export function PronunciationPanel({ kana }: { kana: string }) {
   if (voices?.length === 0) return <NoVoiceBanner />;
 
   const spokenText = getSpokenText(kana);
-  const voiceName = selectedVoice?.name ?? t('common.loading');
   return (
-    <View className="flex-row flex-wrap items-center justify-end gap-x-2 rounded-row bg-background p-2.5">
+    <View className="flex-row items-center gap-2 rounded-row bg-background p-2.5">
       <Button
         size="icon"
         icon="volume-high"
@@ -30,14 +47,7 @@ export function PronunciationPanel({ kana }: { kana: string }) {
         onPress={() => speakText(spokenText)}
       />
       <SpeechRateSlider onSlidingComplete={() => speakText(spokenText)} />
-      <View className="max-w-[120px]">
-        <Chip
-          label={voiceName}
-          accessibilityLabel={t('speech.currentVoice', { name: voiceName })}
-          trailingIcon="chevron-down"
-          onPress={voiceSheet.open}
-        />
-      </View>
+      <VoiceButton name={selectedVoice?.name ?? t('common.loading')} onPress={voiceSheet.open} />
       <Sheet {...voiceSheet.props} hasDoneButton title={t('speech.chooseVoice')}>
         <VoiceOptions sampleText={spokenText} />
       </Sheet>

@@ -35,7 +35,7 @@ export function SpeechRateSlider({ onSlidingComplete }: { onSlidingComplete: () 
       onAccessibilityAction={({ nativeEvent: { actionName } }) =>
         changeRate(speechRate + (actionName === 'increment' ? SPEECH_RATE_STEP : -SPEECH_RATE_STEP))
       }
-      className="min-w-[132px] flex-1 flex-row items-center gap-1"
+      className="flex-1 flex-row items-center gap-1.5"
     >
       <View aria-hidden className="flex-1">
         <Slider

@@ -23,10 +23,7 @@ function HighlightedSentence({ sentence, word }: { sentence: string; word: Headw
 
 export function ExampleRow({ example, word }: { example: ExampleSentence; word: Headword }) {
   return (
-    <View
-      testID="example"
-      className="flex-row items-center rounded-control bg-background py-2.5 pl-3.5"
-    >
+    <View className="flex-row items-center rounded-control bg-background py-2.5 pl-3.5">
       <View className="flex-1 gap-0.5">
         <HighlightedSentence sentence={example.ja} word={word} />
         <Text size="caption" color="muted">

@@ -26,11 +26,11 @@ export function HeadwordCard({ word }: { word: Word }) {
         <Furigana word={word} />
         <View className="flex-row flex-wrap items-center justify-center gap-x-2.5 gap-y-1 self-stretch">
           {word.kanji !== null && (
-            <JapaneseText selectable color="muted" className="text-center">
+            <JapaneseText selectable color="muted" className="max-w-full text-center">
               {word.kana}
             </JapaneseText>
           )}
-          <Text selectable color="muted" className="text-center">
+          <Text selectable color="muted" className="max-w-full text-center">
             {formatRomaji(word.kana, word.pos)}
           </Text>
           <Badge label={t(`word.pos.${word.pos}`)} />

@@ -7,7 +7,6 @@ export const dictionary = {
   openWord: '已添加，打开「{{word}}」',
   missingHit: '没有想要的？手动添加',
   addManually: '手动添加',
-  addQueryManually: '手动添加「{{query}}」',
   recentSearches: '最近搜索',
   clearRecentSearches: '清空',
   queryKindsTitle: '可以这样查',

@@ -9,7 +9,6 @@ export const dictionary: Translation<'dictionary'> = {
   openWord: '已新增，開啟「{{word}}」',
   missingHit: '沒有想要的？手動新增',
   addManually: '手動新增',
-  addQueryManually: '手動新增「{{query}}」',
   recentSearches: '最近搜尋',
   clearRecentSearches: '清除',
   queryKindsTitle: '可以這樣查',
