@@ -8,10 +8,10 @@ const SEPARATORS = new Map([
   ['colon', ':'],
 ]);
 
-const DIRECTIVE = /^#(?:separator|html|columns|tags|notetype|deck|guid)(?: column)?:/;
+const DIRECTIVE = /^#(?:separator|html|columns|tags|notetype|deck|guid)(?: column)?:/i;
 
-export const COLUMNS_DIRECTIVE = '#columns:';
-export const HTML_DIRECTIVE = '#html:true';
+export const COLUMNS_DIRECTIVE = /^#columns: */i;
+export const HTML_DIRECTIVE = /^#html: *true/i;
 
 export function isAnkiDirective(cell: string): boolean {
   return DIRECTIVE.test(cell);
@@ -19,7 +19,7 @@ export function isAnkiDirective(cell: string): boolean {
 
 /** Reads `#separator:` from the # lines at the start of `text`. */
 export function findAnkiSeparator(text: string): string | undefined {
-  const name = /^(?:#.*\n)*?#separator: *(\w+)/.exec(text)?.[1] ?? '';
+  const name = /^(?:#.*\n)*?#separator: *(\w+)/i.exec(text)?.[1] ?? '';
   return SEPARATORS.get(name.toLowerCase());
 }
 

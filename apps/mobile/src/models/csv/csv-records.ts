@@ -24,7 +24,7 @@ function prepareText(text: string, delimiter: string): string {
   const quotedContent = `([^"]*(?:""[^"]*)*)"${PADDING}(?=[\n${delimiter}]|$)`;
   const token = new RegExp(
     `${COMMENT_LINE.source}|([\n${delimiter}])${PADDING}"(?:${quotedContent})?`,
-    'g',
+    'gi',
   );
   // Lines are matched by their preceding LF, because `^` would also match after U+2028 in a cell.
   const preparedText = `\n${text}`.replace(token, (_, cellStart?: string, content?: string) => {

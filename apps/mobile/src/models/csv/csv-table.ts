@@ -90,8 +90,8 @@ export function readCsvTable(fileText: string): CsvTable {
   const allRecords = readCsvRecords(text, delimiter, MAX_RECORD_COUNT);
   const isTruncated = allRecords.length === MAX_RECORD_COUNT;
   const sampleRecords = allRecords.slice(0, SAMPLE_RECORD_COUNT);
-  const findDirective = (directive: string) =>
-    sampleRecords.find(({ cells }) => cells[0]?.startsWith(directive));
+  const findDirective = (directive: RegExp) =>
+    sampleRecords.find(({ cells }) => directive.test(cells[0] ?? ''));
 
   let records = allRecords.filter(({ cells }) => !isAnkiDirective(cells[0] ?? ''));
   if (findDirective(HTML_DIRECTIVE)) records = records.map(removeMarkup);

@@ -24,6 +24,7 @@ describe('file layout', () => {
     ['a header sorted below a word', 'みず,水,水\n假名,汉字,释义\nやま,山,山'],
     ['invisible characters', 'みず\0,水\u200b,水\nやま,山,山'],
     ['an Anki separator', '#separator:Pipe\nみず|水|水\nやま|山|山'],
+    ['capitalized directives', '#HTML:True\n#Columns:单词,释义\n水[みず],<b>水</b>\n山[やま],山'],
     ['Anki tags', '#columns:Front\tBack\n#tags column:3\n水[みず]\t水\tN5\n山[やま]\t山\tN5'],
     [
       'an Anki export saved by a spreadsheet',
