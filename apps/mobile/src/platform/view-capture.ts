@@ -13,7 +13,7 @@ export const deviceViewCapture: ViewCapture = {
   async captureView(viewRef, { width, height }) {
     // An effect can run before its commit has reached the native views.
     await new Promise(requestAnimationFrame);
-    // On iOS `captureRef` takes points and returns a path. On Android it takes pixels and returns a URI.
+    // `captureRef` takes points and returns a path on iOS; on Android, pixels and a URI.
     const isIos = Platform.OS === 'ios';
     const scale = isIos ? PixelRatio.get() : 1;
     const location = await captureRef(viewRef, {

@@ -1,6 +1,7 @@
 import { Image } from 'expo-image';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { ImageCapture } from '../../hooks/image-export/useImageCapture';
 import { IMAGE_SIZE } from '../../models/image-export/image-size';
@@ -12,22 +13,25 @@ import { LoadingState } from '../ui/QueryFallback';
 
 const ASPECT_RATIO = IMAGE_SIZE.width / IMAGE_SIZE.height;
 const SCREEN_MARGIN = 16;
+const MIN_HEIGHT = 200;
 
 interface ImagePreviewProps {
   capture: ImageCapture;
   /** Read by screen readers. */
   label: string;
-  /** The fraction of the window's height that the preview may take. */
-  maxHeightRatio: number;
+  /** The height in points that the rest of the screen needs. The preview fills what remains. */
+  reservedHeight: number;
 }
 
 /** Shows the captured file itself, so that the preview is what gets saved. */
-export function ImagePreview({ capture, label, maxHeightRatio }: ImagePreviewProps) {
+export function ImagePreview({ capture, label, reservedHeight }: ImagePreviewProps) {
   const { t } = useTranslation();
   const windowSize = useWindowDimensions();
+  const insets = useSafeAreaInsets();
+  const availableHeight = windowSize.height - insets.top - insets.bottom - reservedHeight;
   const width = Math.min(
     windowSize.width - 2 * SCREEN_MARGIN,
-    windowSize.height * maxHeightRatio * ASPECT_RATIO,
+    Math.max(availableHeight, MIN_HEIGHT) * ASPECT_RATIO,
   );
 
   if (capture.isError) {

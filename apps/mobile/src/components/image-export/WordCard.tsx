@@ -8,6 +8,9 @@ import { Logo } from '../ui/Logo';
 import { Text } from '../ui/Text';
 import { buildCanvasTextProps, toPoints } from './canvas-units';
 
+/** Below this size the strokes of bold Chinese characters merge in print. */
+const MIN_BOLD_FONT_SIZE = 44;
+
 /** The printable card of `word`, for an `ImageCanvas`. */
 export function WordCard({ word }: { word: Word }) {
   const { t } = useTranslation();
@@ -53,7 +56,11 @@ export function WordCard({ word }: { word: Word }) {
             marginBottom: toPoints(52),
           }}
         />
-        <Text {...buildCanvasTextProps(meaning.fontSize)} isBold className="text-center">
+        <Text
+          {...buildCanvasTextProps(meaning.fontSize)}
+          isBold={meaning.fontSize >= MIN_BOLD_FONT_SIZE}
+          className="text-center"
+        >
           {meaning.text}
         </Text>
       </View>

@@ -8,10 +8,10 @@ import { LOCALES, THEME_PREFERENCES, type Locale } from '../../models/settings/s
 import { formatSpeechRate } from '../../models/settings/speech-rate';
 import { useSettingsStore } from '../../stores/settings-store';
 import { Card } from '../ui/Card';
-import { ControlRow, ListRow } from '../ui/ListRow';
+import { ListRow } from '../ui/ListRow';
 import { RowGroup } from '../ui/RowGroup';
-import { SegmentedControl } from '../ui/SegmentedControl';
 import { SortSheet } from '../word/SortSheet';
+import { SegmentedRow } from './SegmentedRow';
 
 /** Each language is named in its own script, whatever the interface language. */
 const LOCALE_NAMES: Record<Locale, string> = { 'zh-Hans': '简体', 'zh-Hant': '繁體' };
@@ -36,25 +36,25 @@ export function GeneralSettingsCard() {
   return (
     <Card padding="rows">
       <RowGroup>
-        <ControlRow icon="contrast" accent="violet" label={t('settings.theme')}>
-          <SegmentedControl
-            label={t('settings.theme')}
-            options={THEME_PREFERENCES.map((value) => ({
-              value,
-              label: t(`settings.themes.${value}`),
-            }))}
-            value={theme}
-            onChange={(value) => updateSettings({ theme: value })}
-          />
-        </ControlRow>
-        <ControlRow icon="language" accent="blue" label={t('settings.language')}>
-          <SegmentedControl
-            label={t('settings.language')}
-            options={LOCALES.map((value) => ({ value, label: LOCALE_NAMES[value] }))}
-            value={locale}
-            onChange={(value) => updateSettings({ locale: value })}
-          />
-        </ControlRow>
+        <SegmentedRow
+          icon="contrast"
+          accent="violet"
+          label={t('settings.theme')}
+          options={THEME_PREFERENCES.map((value) => ({
+            value,
+            label: t(`settings.themes.${value}`),
+          }))}
+          value={theme}
+          onChange={(value) => updateSettings({ theme: value })}
+        />
+        <SegmentedRow
+          icon="language"
+          accent="blue"
+          label={t('settings.language')}
+          options={LOCALES.map((value) => ({ value, label: LOCALE_NAMES[value] }))}
+          value={locale}
+          onChange={(value) => updateSettings({ locale: value })}
+        />
         <ListRow
           icon="swap-vertical"
           label={t('settings.defaultSort')}

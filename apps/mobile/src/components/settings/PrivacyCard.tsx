@@ -11,6 +11,7 @@ import { AboutParagraph } from './AboutParagraph';
 const DATA_TRANSFERS = [
   { name: 'search', icon: 'globe', accent: 'teal' },
   { name: 'examples', icon: 'chatbubbles', accent: 'green' },
+  { name: 'speech', icon: 'volume-high', accent: 'rose' },
   { name: 'backup', icon: 'cloud-upload', accent: 'blue' },
   { name: 'purchase', icon: 'card', accent: 'amber' },
   { name: 'watch', icon: 'watch', accent: 'rose' },

@@ -8,7 +8,7 @@ export const imageExport = {
   wordCard: {
     title: '单词卡片',
     preview: '「{{headword}}」的单词卡片',
-    size: '{{width}} × {{height}}，适合打印',
+    size: '{{size}}，适合打印',
     save: '保存到相册',
     share: '分享',
   },

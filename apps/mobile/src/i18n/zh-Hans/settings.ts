@@ -30,7 +30,7 @@ export const settings = {
   copyFailed: '没能复制，请再试一次。',
   share: {
     title: '分享给朋友',
-    description: '邀请同学一起背单词',
+    description: '和同学一起背单词',
     open: '分享',
     poster: '带下载二维码的分享海报',
     invitation: '一起来背单词',
@@ -60,6 +60,10 @@ export const settings = {
       examples: {
         title: '查看例句',
         detail: '打开单词详情时，把这个词的假名和汉字发到我们的服务器，不含释义和笔记。',
+      },
+      speech: {
+        title: '发音',
+        detail: '由手机的语音引擎朗读。如果所选语音需要联网，引擎会把朗读的文字发给它的提供商。',
       },
       backup: {
         title: '在线备份',

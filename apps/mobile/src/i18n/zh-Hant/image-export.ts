@@ -10,7 +10,7 @@ export const imageExport: Translation<'imageExport'> = {
   wordCard: {
     title: '單字卡片',
     preview: '「{{headword}}」的單字卡片',
-    size: '{{width}} × {{height}}，適合列印',
+    size: '{{size}}，適合列印',
     save: '儲存到相簿',
     share: '分享',
   },

@@ -32,7 +32,7 @@ export const settings: Translation<'settings'> = {
   copyFailed: '沒能複製，請再試一次。',
   share: {
     title: '分享給朋友',
-    description: '邀請同學一起背單字',
+    description: '和同學一起背單字',
     open: '分享',
     poster: '附下載 QR Code 的分享海報',
     invitation: '一起來背單字',
@@ -62,6 +62,10 @@ export const settings: Translation<'settings'> = {
       examples: {
         title: '查看例句',
         detail: '開啟單字詳情時，把這個單字的假名和漢字傳送到我們的伺服器，不含釋義和筆記。',
+      },
+      speech: {
+        title: '發音',
+        detail: '由手機的語音引擎朗讀。如果所選語音需要連網，引擎會把朗讀的文字傳送給它的供應商。',
       },
       backup: {
         title: '線上備份',

@@ -40,7 +40,11 @@ export function ShareAppScreen() {
         <SharePoster {...posterProps} />
       </ImageCanvas>
       <StackScreen title={t('settings.share.title')} footer={footer}>
-        <ImagePreview capture={capture} label={t('settings.share.poster')} maxHeightRatio={0.46} />
+        <ImagePreview
+          capture={capture}
+          label={t('settings.share.poster')}
+          reservedHeight={imageExport.isPermissionDenied ? 416 : 346}
+        />
         {isError ? (
           <Banner
             tone="error"

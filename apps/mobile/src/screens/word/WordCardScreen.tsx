@@ -55,10 +55,10 @@ function WordCardExport({ word }: { word: Word }) {
           <ImagePreview
             capture={capture}
             label={t('imageExport.wordCard.preview', { headword: getWrittenForm(word) })}
-            maxHeightRatio={0.54}
+            reservedHeight={imageExport.isPermissionDenied ? 330 : 260}
           />
           <Text size="caption" color="muted" className="text-center">
-            {t('imageExport.wordCard.size', { ...IMAGE_SIZE })}
+            {t('imageExport.wordCard.size', { size: `${IMAGE_SIZE.width} × ${IMAGE_SIZE.height}` })}
           </Text>
         </ScrollView>
       </StackScreen>
