@@ -18,6 +18,7 @@ describe.each([
   ],
   ['びょういん', '病院', 'noun', ['byouin', 'ビョウイン', 'びょういn'], ['びよういん', 'byoin']],
   ['こんにちは', null, 'expression', ['konnichiha', 'konnnitiha'], ['konichiha']],
+  ['てんいん', '店員', 'noun', ['tenninn', "ten'in"], ['tenin']],
   ['ゲーム', null, 'noun', ['げーむ', 'ge-mu', 'ゲ-ム'], ['げむ']],
   ['ノ-ト', null, 'noun', ['ノート'], ['ノト']],
   ...['\uff5e', '\u301c', '~'].map((tilde) => [

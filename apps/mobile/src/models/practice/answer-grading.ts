@@ -18,10 +18,16 @@ export function convertTypedRomaji(answerText: string): string | null {
   return hasLatinLetter ? convertRomajiToHiragana(answerText.trim()) : null;
 }
 
-/** The unconverted text counts too, because a spelling can have Latin letters: Tシャツ, CD. */
+/** Lists what `answerText` can stand for. A spelling can itself have Latin letters: Tシャツ, CD. */
+function listInterpretations(answerText: string): (string | null)[] {
+  // IMEs differ on "nn" before a vowel: "tennin" gives てんにん in some and てんいん in others.
+  const textWithSyllabicN = answerText.replace(/nn/gi, "n'");
+  return [answerText, convertTypedRomaji(answerText), convertTypedRomaji(textWithSyllabicN)];
+}
+
 export function isAnswerCorrect(word: Headword, answerText: string): boolean {
   const acceptedAnswers = listAcceptedAnswers(word);
-  return [answerText, convertTypedRomaji(answerText)].some(
+  return listInterpretations(answerText).some(
     (text) => text !== null && acceptedAnswers.includes(normalizeAnswer(text)),
   );
 }
