@@ -32,13 +32,14 @@ const SLIDE_UP = { animation: 'slide_from_bottom', animationDuration: 250 } as c
 const PRACTICE = { animation: 'fade', animationDuration: 200, gestureEnabled: false } as const;
 // From iOS 26 a swipe anywhere goes back, which competes with dragging the stars or a slider.
 const EDGE_SWIPE_ONLY = { fullScreenGestureEnabled: false } as const;
+const WORD_FORM = { ...SLIDE_UP, gestureEnabled: false } as const;
 
 export function StackNavigator() {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
-      <Stack.Screen name="AddWord" component={AddWordScreen} options={SLIDE_UP} />
-      <Stack.Screen name="EditWord" component={EditWordScreen} options={SLIDE_UP} />
+      <Stack.Screen name="AddWord" component={AddWordScreen} options={WORD_FORM} />
+      <Stack.Screen name="EditWord" component={EditWordScreen} options={WORD_FORM} />
       <Stack.Screen name="WordDetail" component={WordDetailScreen} options={EDGE_SWIPE_ONLY} />
       <Stack.Screen name="WordCard" component={WordCardScreen} options={SLIDE_UP} />
       <Stack.Screen name="OnlineSearch" component={OnlineSearchScreen} />

@@ -48,6 +48,6 @@ export const common: Translation<'common'> = {
       message:
         '你的單字沒有被變更，請不要解除安裝 App。確認手機還有儲存空間、App 已是最新版本後再試一次。',
     },
-    render: { title: '頁面出了點問題', message: '已儲存的單字和練習記錄都還在。' },
+    render: { title: '頁面出了點問題', message: '已儲存的單字和練習紀錄都還在。' },
   },
 };

@@ -68,7 +68,7 @@ export const word: Translation<'word'> = {
     total: '共 {{count, number}} 個',
     due: '今日待複習 {{count, number}} 個',
     search: '搜尋假名、漢字、釋義或羅馬字',
-    searchInWordbook: '在這個單字本中搜索',
+    searchInWordbook: '在這個單字本中搜尋',
     searchOnline: '線上查單字',
     sort: '排序方式',
     sortDirection: '排序方向',

@@ -16,10 +16,10 @@ export const wordbook: Translation<'wordbook'> = {
   emptyMessage: '按課本、旅行、日劇來整理，\n每一本都能單獨練習和提醒。',
   createFirst: '新增第一個單字本',
   noWordsTitle: '這個單字本還是空的',
-  noWordsMessage: '新增新單字，或從單字庫裡挑選。',
+  noWordsMessage: '新增單字，或從單字庫裡挑選。',
   unfiled: {
     title: '未分類',
-    description: '不在任何單字本里',
+    description: '不在任何單字本裡',
     subtitle: '{{count, number}} 字 · 長按單字可加入單字本',
     emptyTitle: '都整理好了',
     emptyMessage: '每個單字都已放進單字本。',
