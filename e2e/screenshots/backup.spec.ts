@@ -8,7 +8,7 @@ import { defineTour } from '../support/tour';
 async function openBackup(page: Page, text: typeof zhHant, scenario: string) {
   await openApp(page, { scenario: `memoryBackup,${scenario}` });
   await pressControl(page, 'tab', text.common.tabs.Settings);
-  await pressButton(page, new RegExp(text.backup.title));
+  await pressButton(page, text.settings.backup);
 }
 
 async function signIn(page: Page, text: typeof zhHant, scenario: string) {

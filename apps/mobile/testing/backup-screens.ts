@@ -6,7 +6,13 @@ import { saveAccount } from '../src/services/backup/account-storage';
 import { compressText } from '../src/services/backup/gzip';
 import { buildBackupDocument } from './backup-documents';
 import { insertWords } from './factories';
-import { createTestDevice, findDialog, pressButton, renderWithProviders } from './render';
+import {
+  createTestDevice,
+  findDialog,
+  flushUpdates,
+  pressButton,
+  renderWithProviders,
+} from './render';
 
 export const BACKUP_NAME = '「昨天 21:10」的备份';
 
@@ -41,9 +47,18 @@ export async function confirmDialog(buttonName) {
   await pressButton(buttonName, await findDialog());
 }
 
+/** Waits inside `act`, because the navigator updates once more after an operation has ended. */
+export async function waitForOperation() {
+  do {
+    await flushUpdates();
+  } while (screen.queryByText(/^正在.+…$/));
+  await flushUpdates();
+}
+
 export async function restoreSeededBackup() {
   await pressButton(`下载并恢复${BACKUP_NAME}`);
   await confirmDialog('替换');
+  await waitForOperation();
 }
 
 /** Returns the date and the word count of each row. */

@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { MAX_BACKUP_COUNT } from '@wakaba/contracts';
 import { useTranslation } from 'react-i18next';
 
@@ -5,18 +6,18 @@ import { useBackupLabels } from '../../hooks/backup/useBackupLabels';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
 import type { Backup } from '../../models/backup/backup';
 import { ListRow } from '../ui/ListRow';
+import { QueryFallback } from '../ui/QueryFallback';
 import { RowGroup } from '../ui/RowGroup';
 import { Sheet } from '../ui/Sheet';
 import { Text } from '../ui/Text';
 
 interface BackupLimitSheetProps extends DisclosureProps {
-  /** Newest first. */
-  backups: Backup[];
+  query: UseQueryResult<Backup[]>;
   onSelect: (backup: Backup) => void;
 }
 
 /** Asks which backup to delete when every slot is used. The oldest is listed first. */
-export function BackupLimitSheet({ backups, onSelect, ...sheetProps }: BackupLimitSheetProps) {
+export function BackupLimitSheet({ query, onSelect, ...sheetProps }: BackupLimitSheetProps) {
   const { t } = useTranslation();
   const { formatRow } = useBackupLabels();
 
@@ -30,18 +31,11 @@ export function BackupLimitSheet({ backups, onSelect, ...sheetProps }: BackupLim
       <Text size="caption" color="muted" className="mb-2">
         {t('backup.upload.limitMessage', { count: MAX_BACKUP_COUNT })}
       </Text>
+      {!query.data && <QueryFallback query={query} />}
       <RowGroup>
-        {[...backups].reverse().map((backup) => {
-          const { label, description } = formatRow(backup);
-          return (
-            <ListRow
-              key={backup.id}
-              label={label}
-              value={description}
-              onPress={() => selectBackup(backup)}
-            />
-          );
-        })}
+        {[...(query.data ?? [])].reverse().map((backup) => (
+          <ListRow key={backup.id} {...formatRow(backup)} onPress={() => selectBackup(backup)} />
+        ))}
       </RowGroup>
     </Sheet>
   );

@@ -77,11 +77,7 @@ export function BackupOverview({ email }: { email: string }) {
         onRestore={restoreSnapshot}
         onDelete={confirmSnapshotDeletion}
       />
-      <BackupLimitSheet
-        {...limitSheet.props}
-        backups={backups.data ?? []}
-        onSelect={confirmReplacement}
-      />
+      <BackupLimitSheet {...limitSheet.props} query={backups} onSelect={confirmReplacement} />
     </StackScreen>
   );
 }

@@ -10,7 +10,7 @@ import { FieldError, FieldLabel } from '../ui/TextField';
 const cellVariants = cva('h-14 flex-1 items-center justify-center rounded-xl border-[1.5px]', {
   variants: {
     state: {
-      idle: 'border-border',
+      idle: 'border-inactive',
       active: 'border-primary bg-primary-subtle',
       invalid: 'border-danger',
     },

@@ -62,7 +62,7 @@ export function useBackupRestore(runOperation: RunOperation) {
       message: [
         t('backup.restore.message', { name, currentCount, count: wordCount }),
         t(`backup.restore.${notice}`),
-      ].join('\n'),
+      ].join('\n\n'),
       confirmLabel: t('backup.restore.confirm'),
       isDestructive: true,
     });

@@ -7,7 +7,7 @@ export const backup = {
     email: '邮箱',
     emailPlaceholder: 'name@example.com',
     emailInvalid: '请输入完整的邮箱，例如 name@example.com',
-    privacy: '第一次登录会自动创建账号。邮箱只用于登录和找回备份。',
+    privacy: '第一次登录会自动创建账号。\n邮箱只用于登录和找回备份。',
     requestCode: '获取验证码',
     codeTitle: '输入验证码',
     codeMessage: '已发送到 {{email}}',
@@ -63,7 +63,7 @@ export const backup = {
   restore: {
     title: '替换手机里的词库？',
     message:
-      '手机里的 {{currentCount, number}} 个单词会被替换成{{name}}里的 {{count, number}} 个，单词本和练习记录也一起替换。',
+      '手机里的 {{currentCount, number}} 个单词会被替换成{{name}}中的 {{count, number}} 个，单词本和练习记录也一起替换。',
     snapshotNotice: '现在的词库会在手机里留一份，可以换回来。',
     snapshotOverwriteNotice: '现在的词库会在手机里留一份，取代上次恢复前留下的那份。',
     confirm: '替换',

@@ -4,7 +4,7 @@ export const purchase = {
   tagline: '换了手机，单词和进度也都还在',
   terms: '一次购买，没有订阅',
   benefits: {
-    library: { title: '备份整个词库', description: '单词、单词本、复习进度和练习记录' },
+    library: { title: '备份整个词库', description: '单词、单词本、进度和练习记录' },
     history: {
       title: '保留 {{count, number}} 份备份',
       description: '误删了单词，也能回到之前的样子',

@@ -9,7 +9,7 @@ export const backup: Translation<'backup'> = {
     email: '信箱',
     emailPlaceholder: 'name@example.com',
     emailInvalid: '請輸入完整的信箱，例如 name@example.com',
-    privacy: '第一次登入會自動建立帳號。信箱只用於登入和找回備份。',
+    privacy: '第一次登入會自動建立帳號。\n信箱只用於登入和找回備份。',
     requestCode: '取得驗證碼',
     codeTitle: '輸入驗證碼',
     codeMessage: '已寄到 {{email}}',
@@ -47,7 +47,7 @@ export const backup: Translation<'backup'> = {
     name: '「{{date}}」的備份',
     contents: '備份包含單字、單字本和全部練習紀錄',
     emptyTitle: '為單字庫留一份備份',
-    emptyMessage: '點一下下方的「立即備份」，\n儲存單字、單字本和全部練習紀錄。',
+    emptyMessage: '按下方的「立即備份」，\n儲存單字、單字本和全部練習紀錄。',
     offlineTitle: '目前沒有網路',
     failedTitle: '沒能取得備份清單',
     reload: '重新載入',
@@ -65,7 +65,7 @@ export const backup: Translation<'backup'> = {
   restore: {
     title: '取代手機裡的單字庫？',
     message:
-      '手機裡的 {{currentCount, number}} 個單字會換成{{name}}裡的 {{count, number}} 個，單字本和練習紀錄也一起取代。',
+      '手機裡的 {{currentCount, number}} 個單字會換成{{name}}中的 {{count, number}} 個，單字本和練習紀錄也一起取代。',
     snapshotNotice: '現在的單字庫會在手機裡留一份，可以換回來。',
     snapshotOverwriteNotice: '現在的單字庫會在手機裡留一份，取代上次還原前留下的那份。',
     confirm: '取代',

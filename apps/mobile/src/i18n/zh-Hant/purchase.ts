@@ -6,7 +6,7 @@ export const purchase: Translation<'purchase'> = {
   tagline: '換了手機，單字和進度也都還在',
   terms: '一次購買，沒有訂閱',
   benefits: {
-    library: { title: '備份整個單字庫', description: '單字、單字本、複習進度和練習紀錄' },
+    library: { title: '備份整個單字庫', description: '單字、單字本、進度和練習紀錄' },
     history: {
       title: '保留 {{count, number}} 份備份',
       description: '誤刪了單字，也能回到之前的樣子',

@@ -42,9 +42,12 @@ export async function downloadDocument(
     signal,
     onProgress: (ratio) => onProgress({ phase: 'downloading', ratio }),
   });
-  return parseDocument(
+  const backup = await parseDocument(
     await decompressText(file, (ratio) => onProgress({ phase: 'validating', ratio })),
   );
+  // Cancel can be pressed between the last byte and the next render.
+  if (signal.aborted) throw new Error(`The download of backupId ${backupId} was aborted`);
+  return backup;
 }
 
 /** A 404 counts as success: another device, or an attempt that timed out, deleted the backup. */
