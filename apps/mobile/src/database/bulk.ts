@@ -26,9 +26,13 @@ export async function insertRows<Name extends keyof Tables>(
     const batch = rows
       .slice(offset, offset + ROWS_PER_STATEMENT)
       .map((row: Record<string, unknown>) => columns.map((column) => row[column]));
+    // Materializing each row as JSONB parses it once for all of its columns.
     await sql`
       insert into ${sql.table(tableName)} (${columnNames})
-      select ${columnValues} from json_each(${JSON.stringify(batch)})
+      with batch as materialized (
+        select jsonb(value) as value from json_each(${JSON.stringify(batch)})
+      )
+      select ${columnValues} from batch
     `.execute(database);
   }
 }
