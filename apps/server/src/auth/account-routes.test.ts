@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { signIn } from '../../test/client';
-import { advanceClock, setUpTestServer } from '../../test/test-server';
+import { signIn } from '../../testing/client';
+import { advanceClock, setUpTestServer } from '../../testing/test-server';
 
 const server = await setUpTestServer();
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { createClient, signIn } from '../../test/client';
-import { advanceClock, setUpTestServer } from '../../test/test-server';
+import { createClient, signIn } from '../../testing/client';
+import { advanceClock, setUpTestServer } from '../../testing/test-server';
 
 const server = await setUpTestServer();
 

@@ -1,11 +1,11 @@
 import { describe, expect, it } from 'vitest';
-import { EMAIL, receiveCode, requestCode, signIn, verifyCode } from '../../test/client';
+import { EMAIL, receiveCode, requestCode, signIn, verifyCode } from '../../testing/client';
 import {
   advanceClock,
   countStatusCodes,
   runInParallel,
   setUpTestServer,
-} from '../../test/test-server';
+} from '../../testing/test-server';
 
 const server = await setUpTestServer();
 const { app, database, onMail } = server;

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { writeFile } from 'node:fs/promises';
 import { expect, it } from 'vitest';
-import { signIn } from '../../test/client';
-import { advanceClock, setUpTestServer } from '../../test/test-server';
+import { signIn } from '../../testing/client';
+import { advanceClock, setUpTestServer } from '../../testing/test-server';
 import { allocateFileId, getFilePath } from './files';
 
 const server = await setUpTestServer();

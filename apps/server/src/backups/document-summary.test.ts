@@ -3,7 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { afterAll, expect, it } from 'vitest';
-import { buildUpload } from '../../test/client';
+import { buildUpload } from '../../testing/client';
 import { readDocumentSummary } from './document-summary';
 
 const directory = await mkdtemp(join(tmpdir(), 'wakaba-summary-'));

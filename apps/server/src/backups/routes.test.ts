@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
-import { buildUpload, createClient, signIn } from '../../test/client';
-import { countStatusCodes, runInParallel, setUpTestServer } from '../../test/test-server';
+import { buildUpload, createClient, signIn } from '../../testing/client';
+import { countStatusCodes, runInParallel, setUpTestServer } from '../../testing/test-server';
 
 const server = await setUpTestServer();
 const RETRY_HEADERS = { 'idempotency-key': randomUUID() };

@@ -4,8 +4,8 @@ import { request } from 'node:http';
 import { gzipSync } from 'node:zlib';
 import { BACKUP_CONTENT_TYPE, MAX_BACKUP_BYTES } from '@wakaba/contracts';
 import { expect, it } from 'vitest';
-import { buildUpload, signIn } from '../../test/client';
-import { setUpTestServer } from '../../test/test-server';
+import { buildUpload, signIn } from '../../testing/client';
+import { setUpTestServer } from '../../testing/test-server';
 
 const server = await setUpTestServer();
 const serverUrl = await server.app.listen({ host: '127.0.0.1', port: 0 });

@@ -1,6 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
-import { buildEntry } from '../../test/entries';
-import { runInParallel, setUpTestServer } from '../../test/test-server';
+import { buildEntry } from '../../testing/entries';
+import { runInParallel, setUpTestServer } from '../../testing/test-server';
 import { loadBuiltInEntries } from './built-in';
 import { importEntries } from './import';
 import { searchEntries } from './search';

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { buildEntry } from '../../test/entries';
-import { setUpTestServer } from '../../test/test-server';
+import { buildEntry } from '../../testing/entries';
+import { setUpTestServer } from '../../testing/test-server';
 import { searchEntries } from './search';
 
 // Most common first.

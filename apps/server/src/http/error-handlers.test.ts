@@ -1,7 +1,7 @@
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { executeAdminStatement } from '../../../../dev/server/storage';
-import { requestCode } from '../../test/client';
-import { setUpTestServer } from '../../test/test-server';
+import { requestCode } from '../../testing/client';
+import { setUpTestServer } from '../../testing/test-server';
 
 const { app, buildApp, databaseName, databaseUrl } = await setUpTestServer();
 

@@ -1,11 +1,11 @@
 import { expect, it } from 'vitest';
-import { EMAIL, requestCode, signIn, verifyCode } from '../../test/client';
+import { EMAIL, requestCode, signIn, verifyCode } from '../../testing/client';
 import {
   advanceClock,
   countStatusCodes,
   runInParallel,
   setUpTestServer,
-} from '../../test/test-server';
+} from '../../testing/test-server';
 import type { App } from './app';
 import { RATE_LIMITS } from './rate-limits';
 

@@ -2,8 +2,8 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, expect, it, vi } from 'vitest';
-import { buildEntry, buildWiktionaryLine } from '../../../test/entries';
-import { setUpTestServer } from '../../../test/test-server';
+import { buildEntry, buildWiktionaryLine } from '../../../testing/entries';
+import { setUpTestServer } from '../../../testing/test-server';
 import { searchEntries } from '../search';
 import { importWiktionaryFiles } from './import-files';
 

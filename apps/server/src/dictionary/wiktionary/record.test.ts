@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildWiktionaryLine } from '../../../test/entries';
+import { buildWiktionaryLine } from '../../../testing/entries';
 import { convertRecord } from './record';
 
 /** `ruby` is written as "食=た 物=もの". */
