@@ -15,9 +15,9 @@ export const common: Translation<'common'> = {
   cancel: '取消',
   clearSearch: '清除搜尋',
   close: '關閉',
-  collapse: '收起',
+  collapse: '收合',
   delete: '刪除',
-  deselectAll: '全不選',
+  deselectAll: '取消全選',
   done: '完成',
   loading: '載入中',
   more: '更多',
@@ -33,21 +33,21 @@ export const common: Translation<'common'> = {
     thisYearPattern: 'M 月 d 日',
     otherYearPattern: 'y 年 M 月 d 日',
   },
-  saveFailed: '沒能儲存，原有內容沒有變更。請確認手機還有儲存空間後重試。',
+  saveFailed: '無法儲存，原有內容沒有變更。請確認手機還有儲存空間後重試。',
   readFailedTitle: '讀取失敗',
   readFailedMessage: '你的單字仍儲存在手機裡，請再試一次。',
   unsavedChanges: {
     title: '還沒有儲存',
-    message: '現在離開，剛才填寫的內容會丟失。',
+    message: '現在離開，剛才填寫的內容會遺失。',
     discard: '放棄',
     keepEditing: '繼續編輯',
   },
   fatalError: {
     startup: {
-      title: '單字庫暫時打不開',
+      title: '暫時無法開啟單字庫',
       message:
-        '你的單字沒有被變更，請不要解除安裝 App。確認手機還有儲存空間、App 已是最新版本後再試一次。',
+        '你的單字都還在，請不要解除安裝 App。確認手機還有儲存空間、App 已是最新版本後再試一次。',
     },
-    render: { title: '頁面出了點問題', message: '已儲存的單字和練習紀錄都還在。' },
+    render: { title: '畫面出了點問題', message: '已儲存的單字和練習紀錄都還在。' },
   },
 };

@@ -2,7 +2,7 @@ import type { Translation } from '../translation';
 
 export const dictionary: Translation<'dictionary'> = {
   title: '線上查單字',
-  placeholder: '輸入日文、中文或羅馬字',
+  placeholder: '輸入日文、中文或羅馬拼音',
   hitCount: '{{count}} 筆結果，點一下即可新增',
   hitLimitReached: '只顯示最相關的 {{count}} 筆結果，點一下即可新增',
   inLibrary: '已新增',
@@ -15,12 +15,12 @@ export const dictionary: Translation<'dictionary'> = {
   queryKinds: {
     kana: { name: '假名', sample: 'さくら' },
     kanji: { name: '漢字', sample: '手紙' },
-    romaji: { name: '羅馬字', sample: 'tomodachi' },
+    romaji: { name: '羅馬拼音', sample: 'tomodachi' },
     meaning: { name: '中文', sample: '圖書館' },
     inflection: { name: '活用形', sample: '食べました' },
   },
-  noHitsTitle: '字典裡沒有找到',
-  noHitsMessage: '換一種寫法試試，或者自己填寫這個單字。',
+  noHitsTitle: '字典裡找不到',
+  noHitsMessage: '換一種寫法試試，或自己填寫這個單字。',
   invalidQueryTitle: '這段文字無法查詢',
   invalidQueryMessage: '請輸入一個單字或片語，最多 {{count}} 個字。',
   failures: {

@@ -20,7 +20,7 @@ export const statistics: Translation<'statistics'> = {
   },
   wrongWords: {
     title: '最常答錯',
-    wrongCount: '累計錯 {{count, number}} 次',
+    wrongCount: '共答錯 {{count, number}} 次',
     expand: '展開',
     practice: '練習這 {{count, number}} 個單字',
   },

@@ -2,8 +2,8 @@ import type { Translation } from '../translation';
 
 export const textbook: Translation<'textbook'> = {
   title: '匯入教材',
-  catalogHint: '選一冊教材，整冊、按課或挑單字匯入。',
-  contentNotice: '詞表按教材的課次整理，並非出版社原版；釋義由 AI 模型編寫。',
+  catalogHint: '選一冊教材，整冊、分課或挑單字匯入。',
+  contentNotice: '單字表依教材的課次整理，並非出版社原版；釋義由 AI 模型編寫。',
   lesson: {
     name: '第 {{numbers}} 課',
     count: '{{count, number}} 課',
@@ -23,9 +23,9 @@ export const textbook: Translation<'textbook'> = {
   inLibraryCount: '{{count, number}} 個已在單字庫',
   existingCount: '已有 {{count, number}} 個',
   selectedRatio: '已選 {{selectedCount, number}}/{{wordCount, number}}',
-  openLesson: '檢視{{name}}的單字',
+  openLesson: '查看{{name}}的單字',
   filter: {
-    title: '按課練習',
+    title: '依課次練習',
     volumes: '教材',
     noFilter: '不限課次',
     clear: '清除',

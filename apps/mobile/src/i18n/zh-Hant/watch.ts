@@ -20,14 +20,14 @@ export const watch: Translation<'watch'> = {
       title: '如何配對',
       items: [
         '戴上手錶，靠近這支 iPhone',
-        '打開 iPhone 上的 Watch App',
+        '開啟 iPhone 上的 Watch App',
         '依指示完成配對，再回到這裡',
       ],
     },
     appNotInstalled: {
       title: '如何安裝',
       items: [
-        '打開 iPhone 上的 Watch App',
+        '開啟 iPhone 上的 Watch App',
         '在「我的手錶」裡找到「可用的 App」',
         '點一下「若葉單字本」旁的「安裝」',
       ],
@@ -39,5 +39,5 @@ export const watch: Translation<'watch'> = {
     wordbooks: { label: '依單字本翻閱', description: '點一下手錶左上角的按鈕切換' },
     detail: { label: '查看詳細資料', description: '點一下單字，看假名、詞性和星級' },
   },
-  noWordsHint: '在 iPhone 上打開若葉單字本新增',
+  noWordsHint: '在 iPhone 上開啟若葉單字本新增',
 };
