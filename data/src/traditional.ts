@@ -1,33 +1,43 @@
 import { Converter } from 'opencc-js/cn2t';
+import { TRADITIONAL_OVERRIDES } from './traditional-overrides';
+
+type TextConverter = (text: string) => string;
+
+const SENSE_DELIMITER = '；';
+const SYNONYM_DELIMITER = '，';
 
 /**
- * OpenCC's Taiwan phrases assume text about software, and would turn a restaurant's 菜单 into 選單
- * and a marriage's 对象 into 物件. These words keep their wording and change only their characters.
+ * The overrides bypass OpenCC. As a custom dictionary in its conversion chain, their output would
+ * still pass through its Taiwan phrases, which turn 菜單 into 選單.
  */
-const GENERAL_WORDS = `
-  保存 菜单 创建 打开 调度 调用 调制 对象 发布 高级 低级 脚本 局部 扩展 类型 连接 联系 权限
-  设备 设置 社区 审核 声明 实例 添加 文件 项目 消息 循环 运行 支持 指针 注销 窗口 程序 访问
-  进程 查看 溢出 抛出 图像 壁纸 奔驰 万象 触摸 呼出 分区 通信 代码 导入 导出 汇编 集成
-`;
-/** The capture group makes `split` return these words at the odd indexes. */
-const GENERAL_WORD = new RegExp(
-  `(?<!应用|电脑|计算机)(?!文件夹|程序员)(${GENERAL_WORDS.trim().split(/\s+/).join('|')})`,
-);
-
-function createConverter(): (text: string) => string {
-  const convertCharacters = Converter({ from: 'cn', to: 'tw' });
-  const convertPhrases = Converter({ from: 'cn', to: 'twp' });
+function createConverter(): TextConverter {
+  const convertWithOpenCc = Converter({ from: 'cn', to: 'twp' });
+  const overrides = new Map(TRADITIONAL_OVERRIDES);
+  const keysLongestFirst = [...overrides.keys()].sort((left, right) => right.length - left.length);
+  // The capture group makes `split` return each matched key as a segment.
+  const keyPattern = new RegExp(`(${keysLongestFirst.join('|')})`);
   return (text) =>
     text
-      .split(GENERAL_WORD)
-      .map((part, index) => (index % 2 === 1 ? convertCharacters(part) : convertPhrases(part)))
+      .split(keyPattern)
+      .map((segment) => overrides.get(segment) ?? convertWithOpenCc(segment))
       .join('');
 }
 
-let converter: ((text: string) => string) | undefined;
+/** Merges synonyms that convert to one word, such as 西红柿，番茄. */
+function mergeDuplicateSynonyms(text: string): string {
+  return text
+    .split(SENSE_DELIMITER)
+    .map((sense) => [...new Set(sense.split(SYNONYM_DELIMITER))].join(SYNONYM_DELIMITER))
+    .join(SENSE_DELIMITER);
+}
+
+let converter: TextConverter | undefined;
 
 /** Converts Simplified Chinese to Traditional in Taiwan's wording: 出租车 becomes 計程車. */
 export function convertToTraditional(text: string): string {
   converter ??= createConverter();
-  return converter(text);
+  const convertedText = converter(text);
+  // A repetition in the source, as in 不，不，不是我, is intentional.
+  const hasRepetition = mergeDuplicateSynonyms(text) !== text;
+  return hasRepetition ? convertedText : mergeDuplicateSynonyms(convertedText);
 }
