@@ -28,7 +28,8 @@ export function SpeechRateSlider({ onSlidingComplete }: { onSlidingComplete: () 
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, `role="slider"` does not set the adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={t('speech.rate')}
       aria-valuetext={formatSpeechRate(speechRate)}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

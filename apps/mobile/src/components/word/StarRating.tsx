@@ -53,7 +53,8 @@ export function StarRating({ value, onChange, namePosition = 'right' }: StarRati
   return (
     <View
       accessible
-      role="slider"
+      // On iOS, `role="slider"` does not set the adjustable trait.
+      accessibilityRole="adjustable"
       aria-label={t('word.fields.stars')}
       aria-valuetext={`${t('word.starCount', { count: shownStars })} ${levelName}`}
       accessibilityActions={[{ name: 'increment' }, { name: 'decrement' }]}

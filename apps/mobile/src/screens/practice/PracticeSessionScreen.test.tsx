@@ -136,7 +136,7 @@ describe('storage', () => {
     fireEvent.press(screen.getByTestId('star-5'));
     await passRecallRound();
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: /^5 星/ });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /^5 星/ });
   });
 
   it('does not keep a session without answers', async () => {

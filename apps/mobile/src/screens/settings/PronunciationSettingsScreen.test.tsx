@@ -15,7 +15,7 @@ async function openPronunciationSettings(deviceOptions = {}) {
 }
 
 function getRateSlider() {
-  return screen.getByRole('slider', { name: '语速' });
+  return screen.getByRole('adjustable', { name: '语速' });
 }
 
 async function adjustRate(actionName) {

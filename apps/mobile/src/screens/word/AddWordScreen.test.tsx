@@ -139,17 +139,17 @@ describe('star control', () => {
       fireGestureHandler(getByGestureTestId('star-drag'), [{ x: 100 }, { x: 40 }, { x: 10 }]),
     );
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '1 星 见过就好' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '1 星 见过就好' });
   });
 
   it('is adjustable by a screen reader', async () => {
     await openAddWord();
 
-    fireEvent(screen.getByRole('slider'), 'accessibilityAction', {
+    fireEvent(screen.getByRole('adjustable'), 'accessibilityAction', {
       nativeEvent: { actionName: 'increment' },
     });
 
-    expect(screen.getByRole('slider')).toHaveAccessibilityValue({ text: '4 星 比较重要' });
+    expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: '4 星 比较重要' });
   });
 
   it('plays a haptic tick on a change', async () => {
