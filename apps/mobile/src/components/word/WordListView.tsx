@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
@@ -45,7 +45,7 @@ export function WordListView({
   const isSelecting = selectedIds !== null;
   const wordbookId = scope.kind === 'inWordbook' ? scope.wordbookId : undefined;
 
-  useBackButton(isSelecting, exitSelection);
+  useBackButton(useIsFocused() && isSelecting, exitSelection);
   useLayoutEffect(() => onSelectionModeChange?.(isSelecting), [isSelecting, onSelectionModeChange]);
 
   if (list.scopeWordCount === 0 && !isSelecting) {
