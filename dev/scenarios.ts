@@ -1,4 +1,4 @@
-/** Chosen with `?scenario=a,b` in the browser, and from the developer menu on a phone. */
+/** Chosen with `?scenario=a,b` in the browser, and with `EXPO_PUBLIC_SCENARIO=a,b` for a phone. */
 export const SCENARIOS = [
   'sampleLibrary',
   'largeLibrary',
