@@ -2,13 +2,18 @@ import { removePunctuation } from './characters';
 import { conjugateLemma } from './conjugation';
 import { listSpellings, type Headword } from './headword';
 import { findLemma } from './lemma';
-import { normalizeKana } from './normalization';
-import { listVariants } from './notation';
+import { normalizeKana, replaceDashes } from './normalization';
+import { getPrimaryVariant, listVariants } from './notation';
 import { listDistinctTexts } from './strings';
 
 /** Ignores width, kana script, case, spaces and punctuation; voicing and kana size still count. */
 export function normalizeAnswer(text: string): string {
   return removePunctuation(normalizeKana(text));
+}
+
+/** Returns the first accepted reading in its own script: ノート for ノ-ト, なん for なん／なに. */
+export function getPrimaryAnswer(kana: string): string {
+  return removePunctuation(replaceDashes(getPrimaryVariant(kana)));
 }
 
 /** Textbooks teach a verb as either 食べる or 食べます, so each stands for the other. */

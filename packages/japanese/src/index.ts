@@ -1,4 +1,4 @@
-export { listAcceptedAnswers, normalizeAnswer } from './answers';
+export { getPrimaryAnswer, listAcceptedAnswers, normalizeAnswer } from './answers';
 export { containsKanji, isKanaText } from './characters';
 export { conjugateWord, type Conjugation } from './conjugation';
 export { listDictionaryForms, type DictionaryForm } from './deinflection';
@@ -9,7 +9,12 @@ export { PARTS_OF_SPEECH, type Headword, type PartOfSpeech, type Spelling } from
 export { formatRomaji } from './hepburn';
 export { splitMeaning } from './meaning';
 export { normalizeSearchText } from './normalization';
-export { convertRomajiToHiragana, convertRomajiToKatakana, isRomaji } from './romaji-input';
+export {
+  convertRomajiToHiragana,
+  convertRomajiToKatakana,
+  isRomaji,
+  listRomajiReadings,
+} from './romaji-input';
 export { buildQueryRomajiKey, buildRomajiKey } from './romaji-key';
 export { buildSearchPatterns, buildSearchText, type SearchPatterns } from './search';
 export { findWordInSentence, type TextRange } from './sentence-match';

@@ -25,9 +25,9 @@ export const foldKanaScript = createCharacterMapper((character) =>
     : character,
 );
 
-/** Reads a dash after hiragana as the long vowel mark: の-と becomes のーと. */
-export function replaceDashes(hiragana: string): string {
-  return hiragana.replace(/([ぁ-ゖ])[-\u2010-\u2015\u2212]/g, '$1ー');
+/** Reads a dash after kana as the long vowel mark: の-と becomes のーと. */
+export function replaceDashes(text: string): string {
+  return text.replace(/([ぁ-ゖァ-ヶ])[-\u2010-\u2015\u2212]/g, '$1ー');
 }
 
 /** Folds width, kana script, dashes and case. */

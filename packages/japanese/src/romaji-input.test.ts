@@ -1,5 +1,10 @@
 import { expect, it } from 'vitest';
-import { convertRomajiToHiragana, convertRomajiToKatakana, isRomaji } from './romaji-input';
+import {
+  convertRomajiToHiragana,
+  convertRomajiToKatakana,
+  isRomaji,
+  listRomajiReadings,
+} from './romaji-input';
 
 it.each([
   ['Taberu', 'たべる'],
@@ -36,4 +41,15 @@ it.each(['taberu', 'ＴＳＵＫＵＥ', 'apāto', 'ge-mu', "kin'en"])(
 
 it.each(['', '-', 'Tシャツ', '吃', '100'])('does not recognize "%s" as romaji', (text) => {
   expect(isRomaji(text)).toBe(false);
+});
+
+it.each([
+  ['kippu', ['きっぷ']],
+  ['tenninn', ['てんにん', 'てんいん']],
+  ['ｔｅｎｎｉｎ', ['てんにん', 'てんいん']],
+  ['shinnyuu', ['しんゆう', 'しんにゅう']],
+  ['gēmu', ['げえむ', 'げーむ']],
+  ['きっぷ', []],
+])('lists the readings of %s as %j', (text, expected) => {
+  expect(listRomajiReadings(text)).toEqual(expected);
 });

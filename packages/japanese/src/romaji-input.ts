@@ -1,5 +1,6 @@
 import { toKana, toKatakana } from 'wanakana';
 import { normalizeWidth } from './normalization';
+import { listDistinctTexts } from './strings';
 
 const LONG_VOWEL = /[āīūēōâîûêô]/g;
 
@@ -10,6 +11,11 @@ function normalizeRomaji(text: string): string {
 
 function removeDiacritic(vowel: string): string {
   return vowel.normalize('NFD').charAt(0);
+}
+
+/** A long vowel is ー in a loanword: "gēmu" becomes "ge-mu". */
+function replaceMacronsWithHyphens(romaji: string): string {
+  return romaji.replace(LONG_VOWEL, (vowel) => `${removeDiacritic(vowel)}-`);
 }
 
 function convertSyllables(romaji: string): string {
@@ -43,6 +49,20 @@ export function convertRomajiToHiragana(text: string): string {
 
 /** Reads `text` as an IME does. A hyphen or a macron is ー: "ge-mu" and "gēmu" give ゲーム. */
 export function convertRomajiToKatakana(text: string): string {
-  const romaji = normalizeRomaji(text).replace(LONG_VOWEL, (vowel) => `${removeDiacritic(vowel)}-`);
+  const romaji = replaceMacronsWithHyphens(normalizeRomaji(text));
   return toKatakana(convertSyllables(romaji), { passRomaji: true });
+}
+
+/** Lists the kana that `text` can stand for, likeliest first. Empty without a Latin letter. */
+export function listRomajiReadings(text: string): string[] {
+  const romaji = normalizeRomaji(text);
+  if (!/[a-z]/.test(romaji.replace(LONG_VOWEL, removeDiacritic))) return [];
+  return listDistinctTexts([
+    convertRomajiToHiragana(romaji),
+    // Some IMEs read every "nn" as ん: "tennin" is てんいん.
+    convertRomajiToHiragana(romaji.replace(/nn'?/g, "n'")),
+    // In Hepburn the second n always starts a syllable: "shinnyuu" is しんにゅう.
+    convertRomajiToHiragana(romaji.replace(/nny/g, "n'ny")),
+    convertRomajiToHiragana(replaceMacronsWithHyphens(romaji)),
+  ]);
 }

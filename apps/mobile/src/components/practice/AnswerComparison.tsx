@@ -41,7 +41,7 @@ function AnswerPanel({ isCorrect, text, secondaryText }: AnswerPanelProps) {
 /** The word's reading and kanji, under the typed answer when that was wrong. */
 export function AnswerComparison({ word, answer }: { word: PracticeWord; answer: GradedAnswer }) {
   const { isCorrect, answerText } = answer;
-  const typedKana = convertTypedRomaji(answerText ?? '');
+  const typedKana = convertTypedRomaji(word, answerText ?? '');
   return (
     <View className="gap-2">
       {!isCorrect && answerText !== null && (

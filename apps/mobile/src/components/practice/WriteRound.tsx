@@ -11,6 +11,7 @@ import {
   MAX_ANSWER_LENGTH,
 } from '../../models/practice/answer-grading';
 import type { Round } from '../../models/practice/practice-run';
+import type { PracticeWord } from '../../models/practice/practice-session';
 import { Button } from '../ui/Button';
 import { JapaneseText } from '../ui/JapaneseText';
 import { Text } from '../ui/Text';
@@ -22,7 +23,7 @@ import { PracticeBody } from './PracticeLayout';
 import { PromptCard } from './PromptCard';
 import { WritePrompt } from './WritePrompt';
 
-function KanaPreview({ answerText }: { answerText: string }) {
+function KanaPreview({ word, answerText }: { word: PracticeWord; answerText: string }) {
   const { t } = useTranslation();
   return (
     <View className="min-h-[30px] items-center justify-center">
@@ -32,7 +33,7 @@ function KanaPreview({ answerText }: { answerText: string }) {
         </Text>
       ) : (
         <JapaneseText size="headword" color="muted" className="text-center">
-          {convertTypedRomaji(answerText)}
+          {convertTypedRomaji(word, answerText)}
         </JapaneseText>
       )}
     </View>
@@ -93,7 +94,7 @@ export function WriteRound({ round }: { round: Round }) {
               onSubmitEditing={submitText}
               style={{ fontSize: 21, textAlign: 'center' }}
             >
-              {!isTooLong && <KanaPreview answerText={answerText} />}
+              {!isTooLong && <KanaPreview word={word} answerText={answerText} />}
             </TextField>
           )}
         </PromptCard>

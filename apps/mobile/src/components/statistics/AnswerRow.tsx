@@ -20,7 +20,7 @@ export function AnswerRow({ answer, mode }: { answer: AnswerRecord; mode: Practi
   const response =
     answerText === null
       ? t(mode === 'A' ? 'practice.recall.forgot' : 'practice.session.giveUp')
-      : formatAnswerText(answerText, mode);
+      : formatAnswerText(word, answerText, mode);
   const ResponseText = answerText === null || mode === 'B_kanaToZh' ? Text : JapaneseText;
   const labelParts = [
     t(isCorrect ? 'practice.results.correct' : 'practice.results.wrong'),

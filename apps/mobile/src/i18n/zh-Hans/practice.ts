@@ -78,6 +78,7 @@ export const practice = {
     field: '日语答案',
     instruction: '写假名、汉字或罗马字都可以',
     startsWith: '开头是',
+    endsWith: '结尾是',
     kanaCount: '共 {{count, number}} 个假名',
     tooLong: '答案不能超过 {{count, number}} 个字',
     submit: '确认',

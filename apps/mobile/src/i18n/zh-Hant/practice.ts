@@ -80,6 +80,7 @@ export const practice: Translation<'practice'> = {
     field: '日文答案',
     instruction: '寫假名、漢字或羅馬拼音都可以',
     startsWith: '開頭是',
+    endsWith: '結尾是',
     kanaCount: '共 {{count, number}} 個假名',
     tooLong: '答案不能超過 {{count, number}} 個字',
     submit: '確認',

@@ -19,7 +19,8 @@ describe.each([
   ['びょういん', '病院', 'noun', ['byouin', 'ビョウイン', 'びょういn'], ['びよういん', 'byoin']],
   ['こんにちは', null, 'expression', ['konnichiha', 'konnnitiha'], ['konichiha']],
   ['てんいん', '店員', 'noun', ['tenninn', "ten'in"], ['tenin']],
-  ['ゲーム', null, 'noun', ['げーむ', 'ge-mu', 'ゲ-ム'], ['げむ']],
+  ['ゲーム', null, 'noun', ['げーむ', 'ge-mu', 'gēmu', 'ゲ-ム', 'ゲ－ム'], ['げむ']],
+  ['しんにゅう', '侵入', 'noun', ['shinnyuu', 'sinnnyuu'], ['shinyuu']],
   ['ノ-ト', null, 'noun', ['ノート'], ['ノト']],
   ...['\uff5e', '\u301c', '~'].map((tilde) => [
     `${tilde}さん`,
@@ -50,25 +51,46 @@ describe.each([
 });
 
 it.each([
-  ['kippu', 'きっぷ'],
-  ['tab', 'たb'],
-  ['きっぷ', null],
-  ['切符', null],
-])('convertTypedRomaji converts %s to %s', (answerText, expected) => {
-  expect(convertTypedRomaji(answerText)).toBe(expected);
+  ['きっぷ', 'kippu', 'きっぷ'],
+  ['たべる', 'tab', 'たb'],
+  ['てんいん', 'tennin', 'てんいん'],
+  ['てんにん', 'tennin', 'てんにん'],
+  ['きっぷ', 'きっぷ', null],
+  ['きっぷ', '切符', null],
+])('for %s, convertTypedRomaji converts %s to %s', (kana, answerText, expected) => {
+  expect(convertTypedRomaji(buildPracticeWord(kana, '释义'), answerText)).toBe(expected);
 });
 
-it.each([
-  ['热', 'あつい', '热', true],
-  ['热，烫', 'あつい', '热', false],
-  ['热', 'あつさ', '热', false],
-])(
-  'gradeTypedAnswer for あつい (%s) grades the kanji of %s (%s) as %s',
-  (meaning, synonymKana, synonymMeaning, expected) => {
-    const word = buildPracticeWord('あつい', meaning, { kanji: '熱い' });
-    const kanji = synonymKana.replace('あつ', '暑');
-    const synonym = buildPracticeWord(synonymKana, synonymMeaning, { kanji });
+describe('gradeTypedAnswer', () => {
+  it.each([
+    ['熱い', '热', true],
+    ['熱い', '热，烫', false],
+    [null, '热，烫', true],
+  ])('for あつい (%s, %s), grades the homophone 暑い (热) as %s', (kanji, meaning, expected) => {
+    const word = buildPracticeWord('あつい', meaning, { kanji });
+    const homophone = buildPracticeWord('あつい', '热', { kanji: '暑い' });
 
-    expect(gradeTypedAnswer(word, [synonym], kanji).isCorrect).toBe(expected);
-  },
-);
+    expect(gradeTypedAnswer(word, [homophone], '暑い').isCorrect).toBe(expected);
+  });
+
+  it.each([
+    ['ああ', true],
+    ['えっ', false],
+  ])('for あっ with the hint あ, grades the synonym %s as %s', (answerText, expected) => {
+    const [word, ...synonyms] = ['あっ', 'ああ', 'えっ'].map((kana) =>
+      buildPracticeWord(kana, '啊'),
+    );
+
+    expect(gradeTypedAnswer(word, synonyms, answerText).isCorrect).toBe(expected);
+  });
+
+  it('rejects a synonym that fits the hint but not the note in the meaning', () => {
+    const word = buildPracticeWord('あれ', '那个（离双方都远的）');
+    const synonyms = [
+      buildPracticeWord('それ', '那个（离听话人近的）'),
+      buildPracticeWord('あの', '那个（后接名词）'),
+    ];
+
+    expect(gradeTypedAnswer(word, synonyms, 'あの').isCorrect).toBe(false);
+  });
+});

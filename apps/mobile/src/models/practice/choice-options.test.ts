@@ -42,10 +42,23 @@ describe.each(CHOICE_MODES)('mode %s', (mode) => {
     ['かき', '柿子', 'カキ', '牡蛎'],
     ['なん／なに', '什么', 'なん', '困难'],
     ['きる', '穿', 'はく', '穿（鞋、裤子）'],
+    ['ちいさい', '小；年幼', 'ちいさな', '小的'],
+    ['じゅうぶん', '足够，充分', 'よく', '经常；充分地'],
     ['としょかん', '图书馆', 'ライブラリー', '圖書館'],
   ])('for %s (%s), never offers %s (%s)', (kana, meaning, otherKana, otherMeaning) => {
     const answer = buildPracticeWord(kana, meaning);
     const pool = [answer, buildPracticeWord(otherKana, otherMeaning)];
+
+    expect(buildOptions(answer, pool, mode, Math.random)).toEqual([answer]);
+  });
+
+  it.each([
+    ['世辞', 'せじ', 'お世辞', 'おせじ'],
+    ['安心', 'あんしん', '安心する', 'あんしんする'],
+    ['毎月', 'まいつき', '毎月', 'まいげつ'],
+  ])('for %s (%s), never offers its other form %s (%s)', (kanji, kana, otherKanji, otherKana) => {
+    const answer = buildPracticeWord(kana, '释义', { kanji });
+    const pool = [answer, buildPracticeWord(otherKana, '另一种说法', { kanji: otherKanji })];
 
     expect(buildOptions(answer, pool, mode, Math.random)).toEqual([answer]);
   });

@@ -2,7 +2,7 @@ import { getSpokenText, normalizeAnswer, splitMeaning } from '@wakaba/japanese';
 
 import type { ChoiceMode, PracticeWord } from './practice-session';
 import { iterateShuffled, shuffleItems, type RandomSource } from './shuffle';
-import { hasCommonReading, hasCommonSense } from './word-overlap';
+import { areSynonyms, hasCommonReading } from './word-overlap';
 
 export const OPTION_COUNT = 4;
 
@@ -25,7 +25,7 @@ function collectOptions(
 ): PracticeWord[] {
   const optionsByKey = new Map([[buildOptionKey(answer, mode), answer]]);
   for (const candidate of candidates) {
-    if (hasCommonSense(answer, candidate) || hasCommonReading(answer, candidate)) continue;
+    if (areSynonyms(answer, candidate) || hasCommonReading(answer, candidate)) continue;
     const key = buildOptionKey(candidate, mode);
     if (!optionsByKey.has(key)) optionsByKey.set(key, candidate);
     if (optionsByKey.size === OPTION_COUNT) break;

@@ -1,4 +1,7 @@
+import { buildPracticeWord } from '../../../testing/practice-words';
 import { formatAnswerText } from './answer-text';
+
+const WORD = buildPracticeWord('きっぷ', '票');
 
 it.each([
   ['kipu', 'C', 'きぷ（kipu）'],
@@ -7,5 +10,5 @@ it.each([
   ['T恤', 'B_kanaToZh', 'T恤'],
   ['卡拉OK', 'B_kanaToZh', '卡拉OK'],
 ])('formats %s in mode %s as %s', (answerText, mode, expectedText) => {
-  expect(formatAnswerText(answerText, mode)).toBe(expectedText);
+  expect(formatAnswerText(WORD, answerText, mode)).toBe(expectedText);
 });

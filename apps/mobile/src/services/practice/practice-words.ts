@@ -1,11 +1,11 @@
-import { splitMeaning } from '@wakaba/japanese';
+import { normalizeSearchText, splitMeaning } from '@wakaba/japanese';
 import { sql, type Expression, type SqlBool } from 'kysely';
 
 import { selectValues } from '../../database/bulk';
 import type { Database } from '../../database/tables';
 import type { PracticeWord } from '../../models/practice/practice-session';
 import type { AccuracyBand, PracticeFilters } from '../../models/practice/practice-setup';
-import { hasCommonSense, listSenseKeys } from '../../models/practice/word-overlap';
+import { areSynonyms, getWrittenStem, listSenseKeys } from '../../models/practice/word-overlap';
 import type { Library } from '../library';
 import { listLessonDuplicateKeys } from '../textbook/lesson-keys';
 import { buildSearchCondition, selectMatchingWords } from '../word/word-filter';
@@ -54,12 +54,13 @@ export async function listWordsByIds(
   return wordIds.flatMap((wordId) => wordsById.get(wordId) ?? []);
 }
 
-/** Lists the other words in the library that have a sense in common with `word`. */
+/** Lists the synonyms of `word` in the whole library. */
 export async function listSynonyms(
   { database }: Library,
   word: PracticeWord,
 ): Promise<PracticeWord[]> {
-  const patterns = [...new Set([...splitMeaning(word.meaning), ...listSenseKeys(word)])];
+  const stem = normalizeSearchText(getWrittenStem(word));
+  const patterns = [...new Set([stem, ...splitMeaning(word.meaning), ...listSenseKeys(word)])];
   const matches = await database
     .selectFrom('words')
     .select(PRACTICE_WORD_COLUMNS)
@@ -67,5 +68,5 @@ export async function listSynonyms(
     .where('id', '!=', word.id)
     .execute();
   // The query matches substrings of any field: 票 also finds 邮票.
-  return matches.filter((match) => hasCommonSense(word, match));
+  return matches.filter((match) => areSynonyms(word, match));
 }
