@@ -8,7 +8,7 @@ export { alignFurigana, type FuriganaSegment } from './furigana';
 export { PARTS_OF_SPEECH, type Headword, type PartOfSpeech, type Spelling } from './headword';
 export { formatRomaji } from './hepburn';
 export { splitMeaning } from './meaning';
-export { normalizeSearchText } from './normalization';
+export { normalizeSearchText, normalizeWidth } from './normalization';
 export {
   convertRomajiToHiragana,
   convertRomajiToKatakana,

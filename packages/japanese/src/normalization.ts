@@ -10,7 +10,9 @@ const NFKC_CORRECTIONS: Record<string, string> = { '゛': '\u3099', '゜': '\u30
 /** Converts kana to full width and Latin text to half width: ｶﾞｽ becomes ガス. */
 export function normalizeWidth(text: string): string {
   if (isPlainText(text)) return text;
-  return text.replace(/[゛゜〜]/g, (mark) => NFKC_CORRECTIONS[mark] ?? mark).normalize('NFKC');
+  const correctedText = text.replace(/[゛゜〜]/g, (mark) => NFKC_CORRECTIONS[mark] ?? mark);
+  // On iOS, Hermes uses Core Foundation, whose NFKC leaves ｶﾞ as カ and U+3099. NFC composes them.
+  return correctedText.normalize('NFKC').normalize('NFC');
 }
 
 /** Converts only full-width ASCII and the wave dash, so indexes into the result fit `text`. */

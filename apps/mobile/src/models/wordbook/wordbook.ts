@@ -1,3 +1,4 @@
+import { normalizeWidth } from '@wakaba/japanese';
 import { z } from 'zod';
 
 import type { AnswerCounts } from '../word/word';
@@ -21,7 +22,7 @@ const errors = wordbookErrorSchema.enum;
 
 /** Names are compared regardless of width and letter case: "Ｎ３" equals "n3". */
 export function buildWordbookNameKey(name: string): string {
-  return name.trim().normalize('NFKC').toLowerCase();
+  return normalizeWidth(name.trim()).toLowerCase();
 }
 
 /** `takenNames` are the names of the other wordbooks. */
