@@ -10,7 +10,9 @@ export interface SqlConnection {
 }
 
 export async function openDeviceSqlConnection(fileName = 'wakaba.db'): Promise<SqlConnection> {
-  const database = await openDatabaseAsync(fileName);
+  // Android mounts the app again when it recreates the activity. By default both mounts share one
+  // native connection, which is destroyed when the first mount's handle is garbage-collected.
+  const database = await openDatabaseAsync(fileName, { useNewConnection: true });
   return {
     readRows: (statement, parameters) => database.getAllAsync(statement, parameters),
     runStatement: async (statement, parameters) =>
