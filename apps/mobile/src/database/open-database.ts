@@ -11,6 +11,8 @@ export async function openDatabase(connection: SqlConnection): Promise<Database>
   try {
     await sql`pragma journal_mode = wal`.execute(database);
     await sql`pragma foreign_keys = on`.execute(database);
+    // 32 MB. With the default 2 MB, an import writes the same index pages to disk many times.
+    await sql`pragma cache_size = -32000`.execute(database);
     await migrateDatabase(database);
     return database;
   } catch (error) {
