@@ -25,10 +25,21 @@ const SENTENCES = [
   ['おばあさん|', 'noun', 'おばあさんは元気です。'],
   ['こんなん|困難', 'noun', '困難を乗り越えた。'],
   ['かぜ|風邪', 'noun', '風邪で休みます。'],
+  ['かくにん|確認', 'noun', '確認をお願いします。'],
+  ['かくにんする|確認する', 'verb3', '時間を確認しておこう。'],
+  ['きづく|気づく', 'verb1', '間違いに気づいた。'],
+  ['かわいい|', 'i-adj', 'かわいい犬ですね。', '可爱的'],
+  ['ほうき|', 'noun', 'ほうきで掃きます。', '扫帚'],
+  ['やくにたつ|役に立つ', 'expression', '辞書は役に立つ。'],
+  ['クラス|', 'noun', 'クラスは十人です。'],
+  ['くらす|暮らす', 'verb1', '京都で一か月暮らした。'],
+  ['やね|屋根', 'noun', '冷え込んで、屋根が傷んだ。'],
 ] as const;
 
 const { database } = await setUpTestServer([
-  ...SENTENCES.map(([entryKey, pos, sentence]) => buildEntry(entryKey, pos, '释义', sentence)),
+  ...SENTENCES.map(([entryKey, pos, sentence, meaning]) =>
+    buildEntry(entryKey, pos, meaning, sentence),
+  ),
   ...Array.from({ length: 7 }, (_, index) =>
     buildEntry(`ひき|${index}匹`, 'other', '只', `猫が${index}匹います。`),
   ),
@@ -59,13 +70,19 @@ describe('a word entered by hand', () => {
     ['with other okurigana', 'もうしこむ|申込む', '試験を申し込んだ。'],
     ['in textbook notation', 'しずか［な］|静か［な］', '静かな町です。'],
     ['with Simplified characters', 'はし|桥', '橋を渡ります。'],
+    ['with more kanji than its entry', 'きづく|気付く', '間違いに気づいた。'],
+    ['with kanji, when its entry has none', 'かわいい|可愛い', 'かわいい犬ですね。'],
+    ['as an expression in ます form', 'やくにたちます|役に立ちます', '辞書は役に立つ。'],
+    ['as the kana of a noun and its する verb', 'かくにん|', '確認をお願いします。'],
+    ['as hiragana with a katakana homophone', 'くらす|', '京都で一か月暮らした。'],
+    ['as hiragana for a katakana word', 'ぱんだ|', 'パンダを見ました。'],
     ['that has no entry', 'わたる|渡る', '橋を渡ります。'],
     ['that has no entry, in ます form', 'あいます|会います', '日曜日に会いましょう。'],
   ])('gets examples %s', async (_description, entryKey, expected) => {
     expect((await listSentences(entryKey))[0]).toBe(expected);
   });
 
-  it.each(['はし|端', 'はし|', 'にち|日', 'おばさん|', '%|%'])(
+  it.each(['はし|端', 'はし|', 'にち|日', 'おばさん|', 'ほうき|放棄', '%|%'])(
     'gets none as %s',
     async (entryKey) => {
       expect(await listSentences(entryKey)).toEqual([]);
@@ -80,6 +97,10 @@ it.each([
   ['only the stem of the verb', 'でる|出る', []],
   ['the word as okurigana', 'かける|', []],
   ['the verb inside a compound verb', 'こえる|越える', []],
+  ['the stem as the start of a compound verb', 'ひえる|冷える', []],
+  ['a counter with か', 'つき|月', []],
+  ['a short word inside an ending', 'こう|', []],
+  ['a verb with the same kanji', 'きず|傷', []],
   ['the verb of the noun', 'やすみ|休み', []],
   ['a longer katakana word', 'パン|', ['今朝パンを食べました。']],
   ['a longer hiragana word', 'これ|', ['これは本です。']],

@@ -2,7 +2,7 @@ import { MAX_EXAMPLE_COUNT, type ExampleSentence } from '@wakaba/contracts';
 import { PARTS_OF_SPEECH, type Headword, type Spelling } from '@wakaba/japanese';
 import { sql, type NotNull } from 'kysely';
 import type { Database } from '../database/connection';
-import { listReadingTerms, selectEntry } from './entry-match';
+import { hasKanji, hasSameReading, listReadingTerms, selectEntry } from './entry-match';
 import { MATCH_CLASS } from './fragments';
 import { containsWord, getInvariantText } from './word-usage';
 
@@ -12,22 +12,22 @@ const MAX_CANDIDATE_SENTENCE_COUNT = 200;
 function selectEntriesWithExample(database: Database) {
   return database
     .selectFrom('dictionaryEntries')
-    .select(['kana', 'kanji', 'pos', 'exampleJa as ja', 'exampleZh as zh'])
+    .select(['kana', 'kanji', 'pos', 'meaning', 'exampleJa as ja', 'exampleZh as zh'])
     .where('exampleJa', 'is not', null)
     .$narrowType<{ ja: NotNull; zh: NotNull }>()
     .orderBy('rank');
 }
 
-async function findEntry(database: Database, spelling: Spelling) {
+async function listHomophones(database: Database, spelling: Spelling) {
   const terms = new Set(PARTS_OF_SPEECH.flatMap((pos) => listReadingTerms(spelling.kana, pos)));
-  if (terms.size === 0) return undefined;
+  if (terms.size === 0) return [];
   const entryIds = database
     .selectFrom('dictionaryFragments')
     .select('entryId')
     .where('fragment', 'in', [...terms])
     .where('matchClass', '=', MATCH_CLASS.exact);
   const candidates = await selectEntriesWithExample(database).where('id', 'in', entryIds).execute();
-  return selectEntry(candidates, spelling);
+  return candidates.filter((entry) => hasSameReading(entry, spelling));
 }
 
 async function* findSentences(database: Database, word: Headword): AsyncIterable<ExampleSentence> {
@@ -52,7 +52,10 @@ export async function listExamples(
   database: Database,
   spelling: Spelling,
 ): Promise<ExampleSentence[]> {
-  const entry = await findEntry(database, spelling);
+  const homophones = await listHomophones(database, spelling);
+  const entry = selectEntry(homophones, spelling);
+  // Kana that several words share is as ambiguous in a sentence as it is in the dictionary.
+  if (!entry && !hasKanji(spelling) && homophones.length > 0) return [];
   const examples = entry ? [{ ja: entry.ja, zh: entry.zh }] : [];
 
   // A word without an entry has no known class, and an expression inflects as its ending allows.

@@ -27,6 +27,15 @@ const { database } = await setUpTestServer([
   buildEntry('タクシー|', 'noun', '出租车'),
   buildEntry('こうこう|高校', 'noun', '高中'),
   buildEntry('パーセント|', 'noun', '百分比（%）'),
+  buildEntry('たつ|立つ', 'verb1', '站'),
+  buildEntry('たてる|建てる', 'verb2', '盖'),
+  buildEntry('きれい|', 'na-adj', '漂亮'),
+  buildEntry('やくにたつ|役に立つ', 'expression', '有帮助'),
+  buildEntry('こども|子供', 'noun', '儿童'),
+  buildEntry('もうしこむ|申し込む', 'verb1', '报名'),
+  buildEntry('かたづける|片付ける', 'verb2', '收拾'),
+  buildEntry('ときどき|時々', 'adverb', '偶尔'),
+  buildEntry('ふたり|二人', 'noun', '两个人'),
   ...Array.from({ length: 40 }, (_, index) => buildEntry(`ばん|${index}番`, 'other', '编号标记')),
 ]);
 
@@ -57,6 +66,8 @@ describe('matching', () => {
     ['a negative past form', '行かなかった', '行く'],
     ['the て form of an adjective', '高くて', '高い'],
     ['a form of a する verb', '勉強しています', '勉強する'],
+    ['a form of an expression', '役に立ちます', '役に立つ'],
+    ["an adjective's meaning with 的", '漂亮的', 'きれい'],
   ])('finds by %s', async (_description, query, expected) => {
     expect(await searchHeadwords(query)).toEqual([expected]);
   });
@@ -73,6 +84,35 @@ describe('matching', () => {
   });
 });
 
+describe('a query without a direct hit', () => {
+  it.each([
+    ['in quotation marks', '「食べる」', '食べる'],
+    ['followed by its reading', '食べる（たべる）', '食べる'],
+    ['with spaces', 'べんきょう します', '勉強する'],
+    ['in a question', '食べませんか', '食べる'],
+    ['in a request', '食べてください', '食べる'],
+    ['in a request in romaji', 'tabete kudasai', '食べる'],
+    ['with です', 'テレビです', 'テレビ'],
+    ['with an honorific prefix', 'お勉強', '勉強する'],
+    ['with a repeated kanji in place of 々', '时时', '時々'],
+    ['with a digit in place of a kanji', '２人', '二人'],
+    ['with kana in place of a kanji', '子ども', '子供'],
+    ['with less okurigana', '申込みます', '申し込む'],
+    ['with other long vowels', 'こうひい', 'コーヒー'],
+    ['inflected in romaji without long vowels', 'benkyoshimasu', '勉強する'],
+    ['inflected in romaji with zu for づ', 'katazukemasu', '片付ける'],
+  ])('finds a word %s', async (_description, query, expected) => {
+    expect(await searchHeadwords(query)).toEqual([expected]);
+  });
+
+  it.each(['子ねこ', '中校', 'こどもべや', '子.*', 'こうひった'])(
+    'finds nothing for %s',
+    async (query) => {
+      expect(await searchHeadwords(query)).toEqual([]);
+    },
+  );
+});
+
 describe('order', () => {
   it.each([
     ['本', ['本', '本屋', '本棚', '日本']],
@@ -83,6 +123,10 @@ describe('order', () => {
 
   it('puts an exact match before an inflection of the right verb class', async () => {
     expect(await searchHeadwords('きって')).toEqual(['切手', '切る']);
+  });
+
+  it('puts a verb before a more common one of which it is the potential form', async () => {
+    expect(await searchHeadwords('たてます')).toEqual(['建てる', '立つ']);
   });
 
   it('puts a first sense before a later sense of a more common word', async () => {

@@ -13,9 +13,13 @@ const PLAIN_WORD = /^\p{L}+$/u;
 const HIRAGANA_WORD = /^[ぁ-ゖ]+$/;
 /** Two adjacent characters that belong to one compound or one number with its counter. */
 const COMPOUND_PAIR = /^([\p{Script=Han}\p{N}]{2}|[ァ-ヺー]{2})$/u;
-/** The end of the first verb of a compound, which the segmenter splits off: 乗り in 乗り越える. */
-const VERB_STEM_END = /\p{Script=Han}[きぎしちびみりえけげせめれ]$/u;
-const POLITE_ENDING_START = /^ま(す|した|して|しょう|せん)/;
+/** The first part of a compound that the segmenter splits: 乗り in 乗り越える, 一か in 一か月. */
+const COMPOUND_START = /\p{Script=Han}[かきぎしちびみりえけげせめれ]$/u;
+/** The segmenter also finds such a word inside grammar: こう in しておこう, もし in かもしれない. */
+const SHORT_HIRAGANA_WORD = /^[ぁ-ゖ]{2}$/;
+const CLAUSE_START = /(^|\p{P})$/u;
+/** The rest of another verb: the nouns 休み and 傷 are not in 休みます and 傷んで. */
+const VERB_ENDING_START = /^(ま(す|した|して|しょう|せん)|[んっ])/;
 
 const segmenter = new Intl.Segmenter('ja', { granularity: 'word' });
 
@@ -53,13 +57,25 @@ function isSeparateWord(sentence: string, { start, end }: TextRange): boolean {
   // The かける of 出かける.
   const isOkurigana =
     containsKanji(precedingText.slice(-1)) && HIRAGANA_WORD.test(sentence.charAt(start));
+  const isShortWordInClause =
+    SHORT_HIRAGANA_WORD.test(sentence.slice(start, end)) && !CLAUSE_START.test(precedingText);
   return (
     isWordBoundary(sentence, start) &&
     isWordBoundary(sentence, end) &&
     !isOkurigana &&
-    !VERB_STEM_END.test(precedingText) &&
-    // The noun 休み is not in 休みます.
-    !POLITE_ENDING_START.test(sentence.slice(end))
+    !isShortWordInClause &&
+    !COMPOUND_START.test(precedingText) &&
+    !VERB_ENDING_START.test(sentence.slice(end))
+  );
+}
+
+/** A stem alone usually belongs to another word: 出 to 出口, 冷え to 冷え込む, 誘い to the noun. */
+function isBareStem(text: string, word: Headword): boolean {
+  const writtenForm = getWrittenForm(word);
+  if (text === writtenForm) return false;
+  const masuForm = `${text}ます`;
+  return (
+    text === writtenForm.slice(0, -1) || findWrittenForm(word, masuForm)?.end === masuForm.length
   );
 }
 
@@ -70,8 +86,7 @@ function isSeparateWord(sentence: string, { start, end }: TextRange): boolean {
 export function containsWord(sentence: string, word: Headword, similarWords: Headword[]): boolean {
   const range = findWrittenForm(word, sentence);
   if (!range || !isSeparateWord(sentence, range)) return false;
-  // One character of a longer word, such as the 出 of 出る, also starts many other words.
-  if (range.end - range.start === 1 && getWrittenForm(word).length > 1) return false;
+  if (isBareStem(sentence.slice(range.start, range.end), word)) return false;
   return !similarWords.some((other) => {
     const otherRange = findWrittenForm(other, sentence);
     const coversRange =
