@@ -15,6 +15,7 @@ import { applyScenarios } from '../apply-scenarios';
 import { createDevConfig } from '../config';
 import { createFakeServices } from '../fakes/fake-services';
 import { parseScenarios } from '../scenarios';
+import { keepCoveredScreensLaidOut } from './covered-screens';
 import { browserFiles } from './files';
 import { browserPhotoLibrary } from './photo-library';
 import { browserSharing } from './sharing';
@@ -55,6 +56,7 @@ function createBrowserServices(query: URLSearchParams): AppServices {
   return applyScenarios(services, scenarios);
 }
 
+keepCoveredScreensLaidOut();
 const services = createBrowserServices(new URLSearchParams(location.search));
 
 export default function BrowserApp() {
