@@ -8,6 +8,7 @@ export type FuriganaSegment = { text: string; reading: string | null };
 const LITERAL_CLASS = `ぁ-ゔァ-ヴー〜～！？（）［］／/${PUNCTUATION_CLASS}`;
 const LITERAL = new RegExp(`[${LITERAL_CLASS}]`);
 const RUN = new RegExp(`[${LITERAL_CLASS}]+|[^${LITERAL_CLASS}]+`, 'g');
+const FINAL_PUNCTUATION = /[。！？!?]*$/;
 
 function foldText(text: string): string {
   return foldKanaScript(normalizeAsciiWidth(text));
@@ -35,13 +36,8 @@ function measureRuns(runs: string[], reading: string): number[] | null {
   return start === reading.length ? lengths : null;
 }
 
-/**
- * Splits 乗り換える into 乗(の) り 換(か) える. The kana covers the whole word when the spellings do not
- * align, or align in more than one way (物の怪, もののけ).
- */
-export function alignFurigana({ kana, kanji }: Spelling): FuriganaSegment[] {
-  if (!kanji || kanji === kana) return [{ text: kana, reading: null }];
-
+/** Returns null when the spellings do not align, or align in more than one way (物の怪, もののけ). */
+function alignRuns(kanji: string, kana: string): FuriganaSegment[] | null {
   const runs = kanji.match(RUN) ?? [];
   const foldedRuns = runs.map(foldText);
   const foldedKana = foldText(kana);
@@ -50,9 +46,7 @@ export function alignFurigana({ kana, kanji }: Spelling): FuriganaSegment[] {
     foldedRuns.map(reverseText).reverse(),
     reverseText(foldedKana),
   );
-  if (!lengths || lengths.join() !== lengthsFromEnd?.reverse().join()) {
-    return [{ text: kanji, reading: kana }];
-  }
+  if (!lengths || lengths.join() !== lengthsFromEnd?.reverse().join()) return null;
 
   let start = 0;
   return runs.map((text, index) => {
@@ -60,4 +54,13 @@ export function alignFurigana({ kana, kanji }: Spelling): FuriganaSegment[] {
     start += reading.length;
     return { text, reading: foldText(reading) === foldText(text) ? null : reading };
   });
+}
+
+/** Splits 乗り換える into 乗(の) り 換(か) える. Where that fails, the kana covers the whole word. */
+export function alignFurigana({ kana, kanji }: Spelling): FuriganaSegment[] {
+  if (!kanji || kanji === kana) return [{ text: kana, reading: null }];
+
+  // Often only one spelling of a phrase has its final punctuation: お元気ですか。 and おげんきですか.
+  const punctuatedKana = kana.replace(FINAL_PUNCTUATION, FINAL_PUNCTUATION.exec(kanji)?.[0] ?? '');
+  return alignRuns(kanji, punctuatedKana) ?? [{ text: kanji, reading: kana }];
 }
