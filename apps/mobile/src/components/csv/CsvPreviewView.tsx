@@ -40,17 +40,18 @@ export function CsvPreviewView({
     isTextbook: false,
   };
   const [target, setTarget] = useState(defaultTarget);
-  const { words, newWords, columns } = preview;
+  const { words, newWordCount, columns } = preview;
 
-  // The bar's button counts the new words. Duplicates are imported too, to join the wordbook.
-  const startImport = () => wordImport.startImport({ words, target });
+  const importLabel =
+    newWordCount > 0 ? t('wordImport.start', { count: newWordCount }) : t('csv.linkDuplicates');
   const footer =
     words.length === 0 ? (
       <Button icon="swap-horizontal" label={t('csv.columns.title')} onPress={columnSheet.open} />
     ) : (
       <ImportBar
-        wordImport={{ ...wordImport, startImport }}
-        words={newWords.length > 0 ? newWords : words}
+        wordImport={wordImport}
+        words={words}
+        label={importLabel}
         target={target}
         defaultTarget={defaultTarget}
         onTargetChange={setTarget}

@@ -2,16 +2,19 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import type { CsvPreview } from '../../models/csv/csv-preview';
+import { formatExcerpt } from '../../models/csv/word-csv-parser';
 import { Banner } from '../ui/Banner';
 import { ResultTile } from '../ui/ResultTile';
+
+const SAMPLE_LABEL_COUNT = 3;
 
 /** The counts for the whole file, and what the import will ignore or replace. */
 export function CsvTotals({ preview }: { preview: CsvPreview }) {
   const { t } = useTranslation();
-  const { newWords, errors, columns, unknownPosCount, invalidStarsCount } = preview;
+  const { newWordCount, errors, columns, unknownPosLabels, invalidStarsCount } = preview;
   const duplicateCount = preview.duplicateRowNumbers.size;
   const tiles = [
-    { name: 'importable', accent: 'green', count: newWords.length },
+    { name: 'importable', accent: 'green', count: newWordCount },
     { name: 'duplicate', accent: 'amber', count: duplicateCount },
     { name: 'invalid', accent: 'rose', count: errors.length },
   ] as const;
@@ -20,9 +23,14 @@ export function CsvTotals({ preview }: { preview: CsvPreview }) {
     const isIgnored = field === null && (header !== '' || sampleText !== '');
     return isIgnored ? [header || t('csv.columns.name', { columnNumber: index + 1 })] : [];
   });
+  const sampleLabels = [...new Set(unknownPosLabels)].slice(0, SAMPLE_LABEL_COUNT);
   const notices = [
     ignoredNames.length > 0 && t('csv.preview.ignoredColumns', { names: ignoredNames.join('、') }),
-    unknownPosCount > 0 && t('csv.preview.unknownPos', { count: unknownPosCount }),
+    unknownPosLabels.length > 0 &&
+      t('csv.preview.unknownPos', {
+        count: unknownPosLabels.length,
+        labels: sampleLabels.map(formatExcerpt).join('、'),
+      }),
     invalidStarsCount > 0 && t('csv.preview.invalidStars', { count: invalidStarsCount }),
     duplicateCount > 0 && t('csv.preview.duplicateHint'),
   ].filter(Boolean);

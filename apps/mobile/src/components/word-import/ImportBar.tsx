@@ -10,14 +10,16 @@ import { ImportTargetField, type ImportTargetFieldProps } from './ImportTargetFi
 interface ImportBarProps extends ImportTargetFieldProps {
   wordImport: WordImport;
   words: readonly NewWord[];
+  /** The button's label. By default it counts `words`. */
+  label?: string;
 }
 
 /** The `footer` of an import screen, for `footerVariant="raised"`. */
-export function ImportBar({ wordImport, words, ...targetProps }: ImportBarProps) {
+export function ImportBar({ wordImport, words, label, ...targetProps }: ImportBarProps) {
   const { t } = useTranslation();
   const { startImport, isPending, isError, progressRatio } = wordImport;
   const isEmpty = words.length === 0;
-  const idleLabel = isEmpty
+  const defaultLabel = isEmpty
     ? t('wordImport.nothingSelected')
     : t('wordImport.start', { count: words.length });
 
@@ -27,7 +29,7 @@ export function ImportBar({ wordImport, words, ...targetProps }: ImportBarProps)
       <ImportTargetField {...targetProps} isDisabled={isPending} />
       {isPending && <ProgressBar label={t('wordImport.inProgress')} ratio={progressRatio} />}
       <Button
-        label={isPending ? t('wordImport.inProgress') : idleLabel}
+        label={isPending ? t('wordImport.inProgress') : (label ?? defaultLabel)}
         isDisabled={isEmpty}
         isLoading={isPending}
         onPress={() => startImport({ words, target: targetProps.target })}

@@ -1,10 +1,11 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { ImportRequest } from '../../models/word-import/word-import';
 import { importWords } from '../../services/word-import/import-words';
 import { showToast } from '../../stores/toast-store';
+import { useWordImportStore } from '../../stores/word-import-store';
 import { useHaptics } from '../useHaptics';
 import { useLibraryMutation } from '../useLibrary';
 
@@ -30,6 +31,13 @@ export function useWordImport(onImported?: () => void) {
   usePreventRemove(mutation.isPending, () =>
     showToast({ tone: 'info', message: t('wordImport.navigationBlocked') }),
   );
+
+  const { status } = mutation;
+  useEffect(() => {
+    if (status === 'idle') return;
+    useWordImportStore.setState({ status });
+    return () => useWordImportStore.setState({ status: 'idle' });
+  }, [status]);
 
   function startImport(request: ImportRequest) {
     setProgressRatio(0);

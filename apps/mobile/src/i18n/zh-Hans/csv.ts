@@ -4,6 +4,8 @@ export const csv = {
   pickAgain: '重新选择',
   pickOther: '选择其他文件',
   unnamedFile: '导入的单词',
+  linkDuplicates: '把这些单词加入单词本',
+  fileQueued: '已收到文件，完成这次导入后会自动打开。',
   fields: {
     word: '单词',
     kana: '假名',
@@ -80,10 +82,11 @@ export const csv = {
     errorsHint: '这些行不会导入。行号和表格里的一致，改好后可以再导入一次。',
     showPreview: '返回预览',
     ignoredColumns: '已忽略的列：{{names}}',
-    unknownPos: '{{count, number}} 个词性无法识别，记为「其他」',
+    unknownPos: '{{count, number}} 个词性无法识别（如 {{labels}}），记为「其他」',
     invalidStars: '{{count, number}} 个星级不是 1–5，记为 3 星',
-    duplicateHint: '重复的单词不再添加，只放进单词本',
-    lostCharacterHint: '有些字被 Excel 存成了「?」。请把原表格另存为「CSV UTF-8」后重新选择。',
+    duplicateHint: '重复的单词不再添加，只加入单词本',
+    lostCharacterHint:
+      '有些字被 Excel 存成了「?」。请把原表格另存为「CSV UTF-8」后重新选择；本来就是问号的，请改成全角的「？」。',
   },
   rowErrors: {
     kanaContainsKanji: '假名列里有汉字，请调整列',

@@ -11,7 +11,7 @@ export const wordImport = {
     summary: '新增 {{addedCount, number}} 个，跳过 {{skippedCount, number}} 个重复',
     added: '新增',
     skipped: '重复跳过',
-    target: '已放进「{{name}}」',
+    target: '已加入「{{name}}」',
     skippedNotice: '重复的单词也在这个单词本里，原有的释义、星级和练习记录不变。',
     practice: '练习这个单词本',
     open: '打开单词本',

@@ -15,8 +15,7 @@ export interface CsvPreview extends Omit<WordCsvResult, 'fileError'> {
   words: NewWord[];
   /** The valid rows whose word is in the library or in an earlier row. */
   duplicateRowNumbers: ReadonlySet<number>;
-  /** `words` without those of the duplicate rows. */
-  newWords: NewWord[];
+  newWordCount: number;
 }
 
 export type CsvReadResult =

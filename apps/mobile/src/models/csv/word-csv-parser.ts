@@ -21,7 +21,8 @@ export interface WordCsvResult {
   /** The words of the valid rows, duplicates included. */
   words: WordInput[];
   errors: InvalidRow[];
-  unknownPosCount: number;
+  /** One for each valid row whose part of speech became `other` because it is unknown. */
+  unknownPosLabels: string[];
   invalidStarsCount: number;
 }
 
@@ -71,7 +72,7 @@ export function parseWordCsv(text: string, columnMapping?: ColumnMapping): WordC
     rows,
     words: validRows.map((row) => row.word),
     errors: rows.filter((row) => row.code !== null),
-    unknownPosCount: validRows.filter((row) => row.hasUnknownPos).length,
+    unknownPosLabels: validRows.flatMap((row) => row.unknownPosLabel ?? []),
     invalidStarsCount: validRows.filter((row) => row.hasInvalidStars).length,
   };
 }

@@ -16,6 +16,11 @@ it.each([
   ['おみやげ,お土?,特产', 'lostCharacters'],
   ['???,学校,学校', 'lostCharacters'],
   ['けいけん,経験,??', 'lostCharacters'],
+  ['わふくすがた,和服姿,穿?和服', 'lostCharacters'],
+  ['ついて,,關於；??對', 'lostCharacters'],
+  ['えき,,車站,,,東京?前', 'lostCharacters'],
+  ['いいですか,,可以嗎?好不好', null],
+  ['いくら,,多少錢?幾元?', null],
   ['みず,水,#N/A', 'formulaError'],
   ['#NAME?,,先生', 'formulaError'],
   ['おげんきですか,お元気ですか?,你好吗?', null],
@@ -41,19 +46,23 @@ it('drops a kanji that equals the kana without its accent mark', () => {
   expect(parseLine('テレビ①,テレビ,电视').word.kanji).toBeNull();
 });
 
+it.each(['-', '——', '／', '×'])('reads %s in the kanji column as no kanji', (mark) => {
+  expect(parseLine(`テレビ,${mark},电视`).word.kanji).toBeNull();
+});
+
+it('keeps the kanji 一, which looks like a dash', () => {
+  expect(parseLine('いち,一,一').word.kanji).toBe('一');
+});
+
 it('requires a reading for a written word with kanji', () => {
   expect(parseLine('宿題,作业', ['word', 'meaning']).code).toBe('kanaRequired');
 });
 
 it.each([
-  ['みず,水,水,句型,9', true],
-  ['みず,水,水,,', false],
-])('applies the defaults to %s, and reports a replacement: %s', (line, isReplaced) => {
-  expect(parseLine(line)).toMatchObject({
-    word: { pos: 'other', stars: 3 },
-    hasUnknownPos: isReplaced,
-    hasInvalidStars: isReplaced,
-  });
+  ['みず,水,水,句型,9', { unknownPosLabel: '句型', hasInvalidStars: true }],
+  ['みず,水,水,,', { unknownPosLabel: null, hasInvalidStars: false }],
+])('applies the defaults to %s and reports %j', (line, expectedReport) => {
+  expect(parseLine(line)).toMatchObject({ word: { pos: 'other', stars: 3 }, ...expectedReport });
 });
 
 it('keeps a leading apostrophe that escapes no formula', () => {

@@ -8,10 +8,11 @@ import {
 import { readVerbatimKana, unescapeCell } from './cell-escape';
 import type { CsvField } from './csv-columns';
 import type { CsvRecord } from './csv-records';
+import { hasLostCharacters } from './lost-characters';
 import { parsePartOfSpeech } from './pos-labels';
 import { findStructureError, type RowLayout, type StructureError } from './row-structure';
 import { parseStars } from './star-labels';
-import { hasLostCharacters, resolveWordText, type WordText } from './word-text';
+import { resolveWordText, type WordText } from './word-text';
 
 export type RowErrorCode =
   WordError | StructureError | 'unclosedQuote' | 'lostCharacters' | 'formulaError';
@@ -20,7 +21,8 @@ export interface ValidRow {
   rowNumber: number;
   code: null;
   word: WordInput;
-  hasUnknownPos: boolean;
+  /** The cell's text, when it names no known part of speech. */
+  unknownPosLabel: string | null;
   hasInvalidStars: boolean;
 }
 
@@ -73,5 +75,6 @@ export function parseWordRow(record: CsvRecord, layout: RowLayout): WordRow {
   });
   if (error)
     return { rowNumber, code: wordErrorSchema.parse(error.issues[0]?.message), word: text };
-  return { rowNumber, code: null, word, hasUnknownPos: !pos, hasInvalidStars: !stars };
+  const unknownPosLabel = pos ? null : getCell('pos');
+  return { rowNumber, code: null, word, unknownPosLabel, hasInvalidStars: !stars };
 }

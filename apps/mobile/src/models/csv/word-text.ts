@@ -6,6 +6,8 @@ export type WordText = Record<'kana' | 'kanji' | 'meaning' | 'note', string>;
 /** Pitch accent numbers as textbooks print them: ①, ⓪③, ◎, [0], （1,2）. */
 const ACCENT_MARK =
   /[⓪①-⑳◎](?:[,，、/・]?[⓪①-⑳◎])*|[[(（［【][\d０-９](?:[,，、/・][\d０-９])*[\])）］】]/g;
+/** What word lists put in the kanji column of a word without kanji. */
+const EMPTY_CELL_MARK = /^[-‐-―−－─ー/／×]+$/;
 /** Splitting takes quadratic time, and a longer cell cannot hold a valid word. */
 const MAX_WORD_CELL_LENGTH = 3 * (MAX_FIELD_LENGTHS.kana + MAX_FIELD_LENGTHS.kanji);
 
@@ -25,19 +27,8 @@ export function resolveWordText(text: WordText, word: string): WordText {
     text.kana.match(ACCENT_MARK) ?? word.match(ACCENT_MARK) ?? text.kanji.match(ACCENT_MARK);
   return {
     kana,
-    kanji: kanji === kana ? '' : kanji,
+    kanji: kanji === kana || EMPTY_CELL_MARK.test(kanji) ? '' : kanji,
     meaning: text.meaning,
     note: accentMarks ? `${accentMarks.join('')} ${text.note}` : text.note,
   };
-}
-
-/**
- * Excel saves a character that its code page lacks as "?": 働く becomes ?く. A "?" is a question
- * mark where it ends a phrase: お元気ですか? with the kana おげんきですか, or the meaning 你好吗?.
- */
-export function hasLostCharacters({ kana, kanji, meaning }: WordText): boolean {
-  const bareKana = kana.replace(/[?？]$/, '');
-  const isQuestion = bareKana !== kana || kanji.endsWith(`${bareKana.slice(-1)}?`);
-  const bareKanji = isQuestion ? kanji.replace(/\?$/, '') : kanji;
-  return bareKana.includes('?') || bareKanji.includes('?') || meaning.startsWith('?');
 }

@@ -32,6 +32,15 @@ async function receiveFile(file) {
   await flushUpdates();
 }
 
+/** Returns the function that lets the suspended statements run. */
+function suspendStatements(connection) {
+  const { runStatement } = connection;
+  let resumeStatements;
+  const resumption = new Promise((resolve) => (resumeStatements = resolve));
+  connection.runStatement = (...args) => resumption.then(() => runStatement(...args));
+  return resumeStatements;
+}
+
 describe('choosing a file', () => {
   it('shares a template that imports without errors', async () => {
     await renderWithProviders(device, 'CsvImport');
@@ -98,6 +107,19 @@ describe('opening a file from another app', () => {
     expect(await screen.findByLabelText('可导入 1')).toBeOnTheScreen();
   });
 
+  it('opens a file that arrives during an import after the report of that import', async () => {
+    await pickFile(openCsvFixture('valid.csv'));
+    const resumeStatements = suspendStatements(device.connection);
+    await pressButton('导入 3 个单词');
+
+    await receiveFile(createFakeFile('a.csv', 'みず,水,水'));
+    await act(async () => resumeStatements());
+    await screen.findByText('新增 3 个，跳过 0 个重复');
+    await pressButton('完成');
+
+    expect(await screen.findByLabelText('可导入 1')).toBeOnTheScreen();
+  });
+
   it('says when the file is gone', async () => {
     await renderWithProviders(device, 'CsvImport', { fileUri: 'file:///missing.csv' });
 
@@ -128,7 +150,7 @@ describe('preview', () => {
   it('names ignored columns and counts replaced values', async () => {
     await pickFile(createFakeFile('a.csv', '课,假名,释义,词性,星级\n1,みず,水,句型,9'));
 
-    expect(await screen.findByText(/已忽略的列：课.*1 个词性.*1 个星级/)).toBeOnTheScreen();
+    expect(await screen.findByText(/已忽略的列：课.*1 个词性.*句型.*1 个星级/)).toBeOnTheScreen();
   });
 
   it('swaps two columns when one takes the field of the other', async () => {
@@ -152,6 +174,15 @@ describe('import', () => {
     expect(await screen.findByText('新增 1 个，跳过 2 个重复')).toBeOnTheScreen();
     const { wordbooks } = await getWordbookOverview(device.library);
     expect(wordbooks).toMatchObject([{ name: 'N3 生词', wordCount: 2 }]);
+  });
+
+  it('offers to add the words to a wordbook when all are duplicates', async () => {
+    await insertWord(device.library);
+    await pickFile(createFakeFile('a.csv', 'たべる,食べる,吃'));
+
+    await pressButton('把这些单词加入单词本');
+
+    expect(await screen.findByText('新增 0 个，跳过 1 个重复')).toBeOnTheScreen();
   });
 
   it('changes nothing when a statement fails', async () => {

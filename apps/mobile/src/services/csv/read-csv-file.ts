@@ -9,7 +9,7 @@ import {
 } from '../../models/csv/csv-file';
 import type { CsvReadOptions, CsvReadResult } from '../../models/csv/csv-preview';
 import { parseWordCsv } from '../../models/csv/word-csv-parser';
-import type { NewWord } from '../../models/word/word';
+import type { WordRow } from '../../models/csv/word-row-parser';
 import type { LocalFile } from '../../platform/files';
 import type { Library } from '../library';
 import { findExistingKeys } from '../word-import/existing-words';
@@ -25,15 +25,19 @@ async function readFileBytes(file: LocalFile): Promise<Uint8Array | CsvFileError
   return bytes.length > MAX_FILE_BYTES ? 'tooLarge' : bytes;
 }
 
-/** Returns, for each word, whether the library or an earlier word has its duplicate key. */
-async function flagDuplicates(library: Library, words: readonly NewWord[]): Promise<boolean[]> {
-  const keys = words.map(buildDuplicateKey);
+/** Returns the numbers of the valid rows whose word is in the library or in an earlier row. */
+async function findDuplicateRowNumbers(library: Library, rows: WordRow[]): Promise<Set<number>> {
+  const keyedRows = rows
+    .filter((row) => row.code === null)
+    .map(({ rowNumber, word }) => ({ rowNumber, key: buildDuplicateKey(word) }));
+  const keys = keyedRows.map((row) => row.key);
   const knownKeys = await findExistingKeys(library, keys);
-  return keys.map((key) => {
-    const isDuplicate = knownKeys.has(key);
+  const rowNumbers = new Set<number>();
+  for (const { rowNumber, key } of keyedRows) {
+    if (knownKeys.has(key)) rowNumbers.add(rowNumber);
     knownKeys.add(key);
-    return isDuplicate;
-  });
+  }
+  return rowNumbers;
 }
 
 /** Reads, decodes and parses `file`, and compares its words with the library. Changes nothing. */
@@ -51,19 +55,12 @@ export async function readCsvFile(
   const { fileError, ...result } = parseWordCsv(text, columnMapping);
   if (fileError) return { status: 'rejected', fileError };
 
-  const validRows = result.rows.filter((row) => row.code === null);
-  const words = result.words.map((word): NewWord => ({
-    source: 'csv',
-    sourceRef: file.name,
-    ...word,
-  }));
-  const duplicateFlags = await flagDuplicates(library, words);
-  const duplicateRows = validRows.filter((_, index) => duplicateFlags[index]);
+  const duplicateRowNumbers = await findDuplicateRowNumbers(library, result.rows);
   return {
     ...result,
     status: 'parsed',
-    words,
-    newWords: words.filter((_, index) => !duplicateFlags[index]),
-    duplicateRowNumbers: new Set(duplicateRows.map((row) => row.rowNumber)),
+    words: result.words.map((word) => ({ source: 'csv', sourceRef: file.name, ...word })),
+    newWordCount: result.words.length - duplicateRowNumbers.size,
+    duplicateRowNumbers,
   };
 }
