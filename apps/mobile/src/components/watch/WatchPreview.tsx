@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { useWordPages } from '../../hooks/word/useWordQueries';
+import { useWordWindow } from '../../hooks/word/useWordQueries';
 import { getWrittenForm } from '../../models/word/word';
 import { DARK_THEME, SHADOWS } from '../../theme/theme';
 import { ThemeProvider } from '../../theme/ThemeProvider';
@@ -16,7 +16,7 @@ const FIXED_LINE = { allowFontScaling: false, numberOfLines: 1 };
 
 function WatchDisplay() {
   const { t } = useTranslation();
-  const { data: words } = useWordPages({}, { sortKey: 'createdAt', sortDir: 'desc' });
+  const words = useWordWindow({}, { sortKey: 'createdAt', sortDir: 'desc' }).data?.words;
 
   return (
     <View className="flex-1 gap-1 overflow-hidden rounded-[32px] bg-background px-2 pt-2.5">

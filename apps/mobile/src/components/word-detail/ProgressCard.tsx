@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { useServices } from '../../hooks/useServices';
 import { calculateAccuracy, formatPercentage } from '../../models/word/accuracy';
-import { countDaysUntilReview, getLearningStage } from '../../models/word/learning-progress';
+import { countDaysUntilReview, getLearningStage } from '../../models/word/review-status';
 import type { Word } from '../../models/word/word';
 import { Badge } from '../ui/Badge';
 import { Card, CardTitle } from '../ui/Card';

@@ -31,7 +31,6 @@ export function KanaField({ form }: { form: WordForm }) {
       nextName="kanji"
       isRequired
       isJapanese
-      autoFocus={text === ''}
       error={hasKanji ? t('word.errors.kanaContainsKanji') : undefined}
     >
       {hasKanji && (
@@ -47,7 +46,7 @@ export function KanaField({ form }: { form: WordForm }) {
               isSelected
               isJapanese
               label={kana}
-              onPress={() => form.fillFields({ kana })}
+              onPress={() => form.fillFields({ kana }, 'kanji')}
             />
           ))}
         </View>

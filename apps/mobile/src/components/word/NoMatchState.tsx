@@ -4,6 +4,7 @@ import { View } from 'react-native';
 
 import type { WordListState } from '../../hooks/word/useWordListState';
 import { buildDraftFromQuery } from '../../models/word/query-draft';
+import { hasAttributeFilter } from '../../models/word/word-query';
 import { Button } from '../ui/Button';
 import { EmptyState } from '../ui/EmptyState';
 
@@ -18,7 +19,7 @@ export function NoMatchState({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const query = filter.searchQuery.trim();
-  const hasFilters = filter.stars.length > 0 || filter.partsOfSpeech.length > 0;
+  const hasFilters = hasAttributeFilter(filter);
   if (!hasFilters && query === '') return null;
 
   return (

@@ -91,6 +91,7 @@ export function SelectionBar({ wordIds, wordbookId, onDone }: SelectionBarProps)
       <WordbookPicker
         {...addPicker.props}
         title={t('wordbook.links.add')}
+        excludedId={wordbookId}
         onSelect={(target) => addition.mutate({ target, wordIds }, { onSuccess: onDone })}
       />
       {wordbookId !== undefined && (

@@ -62,7 +62,7 @@ export function WordListView({
   return (
     <View className="flex-1 bg-background">
       {isSelecting ? (
-        <SelectionHeader selection={selection} filter={list.filter} />
+        <SelectionHeader selection={selection} />
       ) : (
         <View>
           <GradientHeader>{header}</GradientHeader>

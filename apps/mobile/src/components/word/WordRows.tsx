@@ -6,8 +6,10 @@ import { useHaptics } from '../../hooks/useHaptics';
 import type { WordListState } from '../../hooks/word/useWordListState';
 import type { WordSelection } from '../../hooks/word/useWordSelection';
 import type { WordListItem } from '../../models/word/word-query';
+import { listWindowRows } from '../../models/word/word-window';
 import { QueryFallback } from '../ui/QueryFallback';
-import { WordRow } from './WordRow';
+import { MatchCount } from './MatchCount';
+import { WordRow, WordRowPlaceholder } from './WordRow';
 
 interface WordRowsProps {
   list: WordListState;
@@ -18,17 +20,18 @@ interface WordRowsProps {
 
 /** The scrolling rows. Every callback given to a row is stable, so an unchanged row is skipped. */
 export function WordRows({ list, selection, noMatchState, paddingBottom }: WordRowsProps) {
-  const { filter, sort, areMeaningsHidden, pagesQuery } = list;
+  const { filter, sort, areMeaningsHidden, windowQuery, setFirstVisibleIndex } = list;
   const { selectedIds, toggleWord } = selection;
   const navigation = useNavigation();
   const playHaptic = useHaptics();
-  const listRef = useRef<FlashListRef<WordListItem>>(null);
+  const listRef = useRef<FlashListRef<WordListItem | null>>(null);
   const [revealedIds, setRevealedIds] = useState<string[]>([]);
   if (!areMeaningsHidden && revealedIds.length > 0) setRevealedIds([]);
 
   useEffect(() => {
     listRef.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [filter.searchQuery, filter.stars, filter.partsOfSpeech, sort]);
+    setFirstVisibleIndex(0);
+  }, [filter.searchQuery, filter.stars, filter.partsOfSpeech, sort, setFirstVisibleIndex]);
 
   const openWord = useCallback(
     (wordId: string) => navigation.navigate('WordDetail', { wordId }),
@@ -46,13 +49,15 @@ export function WordRows({ list, selection, noMatchState, paddingBottom }: WordR
     [playHaptic, toggleWord],
   );
 
-  function renderRow({ item: word }: { item: WordListItem }) {
-    const isMeaningHidden = areMeaningsHidden && !revealedIds.includes(word.id);
+  function renderRow({ item: word }: { item: WordListItem | null }) {
+    if (!word) return <WordRowPlaceholder />;
+    const isSelected = selectedIds?.has(word.id);
+    const isMeaningHidden = areMeaningsHidden && !isSelected && !revealedIds.includes(word.id);
     const browseWord = isMeaningHidden ? revealMeaning : openWord;
     return (
       <WordRow
-        word={word}
-        isSelected={selectedIds?.has(word.id)}
+        {...word}
+        isSelected={isSelected}
         isMeaningHidden={isMeaningHidden}
         isAccuracyShown={sort.sortKey === 'accuracy'}
         onPress={selectedIds ? toggleWord : browseWord}
@@ -61,21 +66,17 @@ export function WordRows({ list, selection, noMatchState, paddingBottom }: WordR
     );
   }
 
-  function loadNextPage() {
-    if (pagesQuery.hasNextPage) void pagesQuery.fetchNextPage({ cancelRefetch: false });
-  }
-
-  if (!pagesQuery.isSuccess) return <QueryFallback query={pagesQuery} />;
+  if (!windowQuery.isSuccess) return <QueryFallback query={windowQuery} />;
   return (
     <FlashList
       ref={listRef}
       testID="word-list"
-      data={pagesQuery.data}
-      keyExtractor={(word) => word.id}
+      data={listWindowRows(windowQuery.data)}
+      keyExtractor={(word, index) => word?.id ?? String(index)}
       renderItem={renderRow}
+      ListHeaderComponent={<MatchCount wordWindow={windowQuery.data} />}
       ListEmptyComponent={noMatchState}
-      onEndReached={loadNextPage}
-      onEndReachedThreshold={2}
+      onScroll={() => setFirstVisibleIndex(listRef.current?.getFirstVisibleIndex() ?? 0)}
       // Anchoring would keep a newly added first row hidden above the viewport.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardDismissMode="on-drag"

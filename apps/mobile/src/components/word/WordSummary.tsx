@@ -11,7 +11,7 @@ export function WordSpelling({ word }: { word: Spelling }) {
   return (
     <JapaneseText size="headword" numberOfLines={1}>
       <JapaneseText size="headword">{getWrittenForm(word)}</JapaneseText>
-      {word.kanji !== null && (
+      {getWrittenForm(word) !== word.kana && (
         <JapaneseText size="caption" color="muted">{`\u2002${word.kana}`}</JapaneseText>
       )}
     </JapaneseText>

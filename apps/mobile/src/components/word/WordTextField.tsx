@@ -2,17 +2,15 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import type { WordForm } from '../../hooks/word/useWordForm';
+import type { WordForm, WordTextFieldName } from '../../hooks/word/useWordForm';
 import { wordErrorSchema } from '../../models/word/word';
 import { TextField, type TextFieldProps } from '../ui/TextField';
 
-type TextFieldName = 'kana' | 'kanji' | 'meaning' | 'note';
-
 interface WordTextFieldProps extends Omit<TextFieldProps, 'label'> {
   form: WordForm;
-  name: TextFieldName;
+  name: WordTextFieldName;
   /** The field that the return key moves to. */
-  nextName?: TextFieldName;
+  nextName?: WordTextFieldName;
 }
 
 export function WordTextField({ form, name, nextName, error, ...fieldProps }: WordTextFieldProps) {
@@ -30,6 +28,7 @@ export function WordTextField({ form, name, nextName, error, ...fieldProps }: Wo
     <TextField
       {...fieldProps}
       ref={ref}
+      autoFocus={form.autoFocusName === name}
       label={t(`word.fields.${name}`)}
       placeholder={t(`word.form.placeholders.${name}`)}
       defaultValue={initialText}

@@ -1,8 +1,9 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import type { WordFilter, WordScope, WordSort } from '../../models/word/word-query';
+import { calculateWindowOffset } from '../../models/word/word-window';
 import { useSettingsStore } from '../../stores/settings-store';
-import { useWordCount, useWordPages } from './useWordQueries';
+import { useWordCount, useWordWindow } from './useWordQueries';
 
 /** Starts at the default sort, and returns to it whenever that setting changes. */
 function useWordSort() {
@@ -27,6 +28,7 @@ export function useWordListState(scope: WordScope) {
   });
   const [sort, setSort] = useWordSort();
   const [areMeaningsHidden, setAreMeaningsHidden] = useState(false);
+  const [windowOffset, setWindowOffset] = useState(0);
   const filter = { scope, ...conditions };
 
   return {
@@ -37,7 +39,11 @@ export function useWordListState(scope: WordScope) {
     setSort,
     areMeaningsHidden,
     setAreMeaningsHidden,
-    pagesQuery: useWordPages(filter, sort),
+    windowQuery: useWordWindow(filter, sort, windowOffset),
+    setFirstVisibleIndex: useCallback(
+      (index: number) => setWindowOffset(calculateWindowOffset(index)),
+      [],
+    ),
     /** The number of words in `scope` before search and filters; undefined while loading. */
     scopeWordCount: useWordCount({ scope }).data,
   };

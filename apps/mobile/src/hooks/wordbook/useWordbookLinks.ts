@@ -21,24 +21,22 @@ interface UnlinkRequest {
   wordIds: string[];
 }
 
+function selectReportKey({ addedCount, existingCount }: LinkResult) {
+  if (existingCount === 0) return 'wordbook.links.added';
+  return addedCount === 0 ? 'wordbook.links.allExisting' : 'wordbook.links.addedWithExisting';
+}
+
 function useLinkReport() {
   const { t } = useTranslation();
-  return ({ addedCount, existingCount }: LinkResult, { target: { name } }: LinkRequest) => {
-    const message =
-      existingCount === 0
-        ? t('wordbook.links.added', { name, addedCount })
-        : t('wordbook.links.addedWithExisting', { name, addedCount, existingCount });
-    showToast({ message });
-  };
+  return (result: LinkResult, { target }: LinkRequest) =>
+    showToast({ message: t(selectReportKey(result), { ...result, name: target.name }) });
 }
 
 /** Reports the counts in a toast. */
 export function useAddWordsToWordbook() {
   return useLibraryMutation(
     (library, { target, wordIds }: LinkRequest) => addWordsToWordbook(library, target.id, wordIds),
-    {
-      onSuccess: useLinkReport(),
-    },
+    { onSuccess: useLinkReport() },
   );
 }
 

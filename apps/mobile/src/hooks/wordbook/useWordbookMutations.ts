@@ -26,7 +26,7 @@ export function useSaveWordbook(editedWordbook?: Wordbook) {
   );
 }
 
-/** The two ways in which `wordbook` ceases to exist. Both ask first, then call `onRemoved`. */
+/** Deletes `wordbook` or merges it into another. Both ask first, then call `onRemoved`. */
 export function useWordbookRemoval(wordbook: WordbookSummary, onRemoved?: () => void) {
   const { t } = useTranslation();
   const updateSettings = useUpdateSettings();
@@ -50,7 +50,9 @@ export function useWordbookRemoval(wordbook: WordbookSummary, onRemoved?: () => 
   );
 
   async function confirmDeletion() {
-    const lines: string[] = [t('wordbook.deletion.message', { count })];
+    const lines: string[] = [
+      count === 0 ? t('wordbook.deletion.emptyMessage') : t('wordbook.deletion.message', { count }),
+    ];
     if (isReminderSource(useSettingsStore.getState(), id))
       lines.push(t('wordbook.deletion.reminderNotice'));
     const isConfirmed = await requestConfirmation({

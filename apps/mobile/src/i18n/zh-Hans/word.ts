@@ -81,8 +81,9 @@ export const word = {
     importCsvDescription: 'Excel、Anki 导出的单词表',
     emptyTitle: '还没有单词',
     emptyMessage: '记下今天遇到的第一个词，\n或从课本和表格里导入。',
+    matchCount: '找到 {{count, number}} 个单词',
     noMatch: '没有找到单词',
-    clearFilters: '清除筛选条件',
+    clearFilters: '清除筛选',
     addQuery: '添加「{{query}}」',
   },
   selection: {
@@ -114,7 +115,7 @@ export const word = {
   },
   duplicate: {
     title: '词库里已有这个单词',
-    open: '打开它',
+    open: '查看这个单词',
     addAnyway: '仍然添加',
     saveAnyway: '仍然保存',
   },

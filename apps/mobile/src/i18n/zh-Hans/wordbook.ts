@@ -20,7 +20,7 @@ export const wordbook = {
     description: '不在任何单词本里',
     subtitle: '{{count, number}} 词 · 长按单词可加入单词本',
     emptyTitle: '都整理好了',
-    emptyMessage: '每个单词都已放进单词本。',
+    emptyMessage: '每个单词都已加入单词本。',
   },
   colors: {
     blue: '蓝色',
@@ -54,6 +54,7 @@ export const wordbook = {
   deletion: {
     title: '删除「{{name}}」？',
     message: '其中的 {{count, number}} 个单词仍会留在词库里。',
+    emptyMessage: '这个单词本里没有单词。',
     reminderNotice: '使用它的提醒将改用「全部单词」。',
     done: '已删除「{{name}}」',
   },
@@ -71,6 +72,7 @@ export const wordbook = {
     added: '已将 {{addedCount, number}} 个单词加入「{{name}}」',
     addedWithExisting:
       '已将 {{addedCount, number}} 个单词加入「{{name}}」，{{existingCount, number}} 个原本就在',
+    allExisting: '这 {{existingCount, number}} 个单词原本就在「{{name}}」里',
     removed: '已从这个单词本移出 {{count, number}} 个单词',
   },
   addFromLibrary: {

@@ -13,7 +13,7 @@ export const wordbook: Translation<'wordbook'> = {
   practice: '練習本冊',
   deleted: '這個單字本已被刪除',
   emptyTitle: '把單字分門別類',
-  emptyMessage: '按課本、旅行、日劇來整理，\n每一本都能單獨練習和提醒。',
+  emptyMessage: '依課本、旅行、日劇來整理，\n每一本都能單獨練習和提醒。',
   createFirst: '新增第一個單字本',
   noWordsTitle: '這個單字本還是空的',
   noWordsMessage: '新增單字，或從單字庫裡挑選。',
@@ -22,7 +22,7 @@ export const wordbook: Translation<'wordbook'> = {
     description: '不在任何單字本裡',
     subtitle: '{{count, number}} 字 · 長按單字可加入單字本',
     emptyTitle: '都整理好了',
-    emptyMessage: '每個單字都已放進單字本。',
+    emptyMessage: '每個單字都已加入單字本。',
   },
   colors: {
     blue: '藍色',
@@ -43,7 +43,7 @@ export const wordbook: Translation<'wordbook'> = {
   errors: {
     nameRequired: '請輸入名稱',
     nameTooLong: '名稱不能超過 30 個字',
-    nameReserved: '這個名稱已被系統使用，請換一個',
+    nameReserved: '這是系統保留的名稱，請換一個',
     nameTaken: '已有同名的單字本',
   },
   menu: {
@@ -56,6 +56,7 @@ export const wordbook: Translation<'wordbook'> = {
   deletion: {
     title: '刪除「{{name}}」？',
     message: '其中的 {{count, number}} 個單字仍會留在單字庫裡。',
+    emptyMessage: '這個單字本裡沒有單字。',
     reminderNotice: '使用它的提醒將改用「全部單字」。',
     done: '已刪除「{{name}}」',
   },
@@ -67,18 +68,19 @@ export const wordbook: Translation<'wordbook'> = {
   },
   links: {
     add: '加入單字本',
-    move: '移動到其他單字本',
+    move: '移到其他單字本',
     remove: '從這個單字本移出',
     removeDescription: '單字仍留在單字庫裡',
     added: '已將 {{addedCount, number}} 個單字加入「{{name}}」',
     addedWithExisting:
       '已將 {{addedCount, number}} 個單字加入「{{name}}」，{{existingCount, number}} 個原本就在',
+    allExisting: '這 {{existingCount, number}} 個單字原本就在「{{name}}」裡',
     removed: '已從這個單字本移出 {{count, number}} 個單字',
   },
   addFromLibrary: {
-    title: '從單字庫新增',
+    title: '從單字庫加入',
     confirm: '加入 {{count, number}} 個單字',
-    emptyTitle: '沒有可新增的單字',
+    emptyTitle: '沒有可加入的單字',
     emptyMessage: '單字庫裡沒有這個單字本以外的單字。',
   },
 };

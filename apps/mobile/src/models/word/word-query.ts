@@ -28,6 +28,10 @@ export interface WordFilter {
   partsOfSpeech?: PartOfSpeech[];
 }
 
+export function hasAttributeFilter({ stars = [], partsOfSpeech = [] }: WordFilter): boolean {
+  return stars.length > 0 || partsOfSpeech.length > 0;
+}
+
 export interface WordListItem extends Pick<
   Word,
   'id' | 'kana' | 'kanji' | 'meaning' | 'pos' | 'stars'

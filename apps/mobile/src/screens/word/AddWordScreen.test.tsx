@@ -58,6 +58,15 @@ it.each(['てれび', 'テレビ'])('converts romaji to %s in one tap', async (k
   expect(screen.getByLabelText('假名')).toHaveDisplayValue(kana);
 });
 
+it('continues in the kanji field after converting romaji', async () => {
+  await openAddWord();
+  await typeText('假名', 'eki');
+
+  await pressButton('えき');
+
+  expect(screen.getByLabelText('汉字')).toHaveProp('autoFocus', true);
+});
+
 it('moves kanji from the kana field to the kanji field', async () => {
   await openAddWord();
   await typeText('假名', '飲む');
@@ -76,6 +85,16 @@ it('shows the existing word before adding a duplicate', async () => {
 
   expect((await findDialog()).getByText('吃')).toBeOnTheScreen();
   expect(await countWords(library)).toBe(1);
+});
+
+it('opens the existing word from the duplicate dialog', async () => {
+  await openAddWord();
+  await typeWord('たべる', '食べる', '吃饭');
+  await pressButton('保存');
+
+  await pressButton('查看这个单词');
+
+  expect(await screen.findByText('taberu')).toBeOnTheScreen();
 });
 
 it('adds a duplicate when the learner confirms', async () => {

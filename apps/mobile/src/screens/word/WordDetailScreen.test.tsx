@@ -174,7 +174,7 @@ describe('actions', () => {
     await pressButton('删除单词');
     await pressButton('取消', await findDialog());
 
-    expect(await countWords(library, {})).toBe(1);
+    expect(await countWords(library)).toBe(1);
   });
 
   it('stores each choice in the wordbook picker', async () => {

@@ -36,6 +36,14 @@ it('narrows the list while the learner types', async () => {
   expect(listHeadwords()).toEqual(['図書館']);
 });
 
+it('counts the matches of a search', async () => {
+  await openWordList();
+
+  await typeText(SEARCH_LABEL, 'し');
+
+  expect(screen.getByText('找到 2 个单词')).toBeOnTheScreen();
+});
+
 it('offers to add a query that matches nothing', async () => {
   await openWordList();
 
@@ -60,7 +68,7 @@ it('offers to clear a filter that matches nothing', async () => {
   await pressButton('按星级筛选');
   await pressControl('checkbox', '5 星');
 
-  await pressButton('清除筛选条件');
+  await pressButton('清除筛选');
 
   expect(listHeadwords()).toHaveLength(5);
 });
@@ -85,6 +93,15 @@ it('reveals only the tapped meaning while meanings are hidden', async () => {
 
   expect(screen.getByText('吃')).toBeOnTheScreen();
   expect(screen.queryByText('安静')).toBeNull();
+});
+
+it('reveals a hidden meaning when its word is selected', async () => {
+  await openWordList();
+  await pressControl('checkbox', '遮释义');
+
+  await selectWords('食べる');
+
+  expect(screen.getByText('吃')).toBeOnTheScreen();
 });
 
 it('selects every match, including those not loaded yet', async () => {
@@ -117,14 +134,14 @@ it('keeps the words when their deletion is cancelled', async () => {
 });
 
 it('re-renders one row when the stars of one word change', async () => {
-  const renderSummary = jest.spyOn(wordSummaryModule, 'WordSummary');
+  const renderSpelling = jest.spyOn(wordSummaryModule, 'WordSpelling');
   await openWordList();
   fireEvent.press(await findWordRow('静か'));
   await flushUpdates();
-  renderSummary.mockClear();
+  renderSpelling.mockClear();
 
   fireEvent.press(screen.getByTestId('star-5'));
   await pressButton('返回');
 
-  expect(renderSummary.mock.calls.map(([{ word }]) => word.kanji)).toEqual(['静か']);
+  expect(renderSpelling.mock.calls.map(([{ word }]) => word.kanji)).toEqual(['静か']);
 });

@@ -5,8 +5,8 @@ import { RecordFallbackScreen } from '../../components/layouts/RecordFallbackScr
 import { StackScreen } from '../../components/layouts/StackScreen';
 import { Button } from '../../components/ui/Button';
 import { EmptyState } from '../../components/ui/EmptyState';
-import { TextButton } from '../../components/ui/TextButton';
 import { NoMatchState } from '../../components/word/NoMatchState';
+import { SelectAllButton } from '../../components/word/SelectAllButton';
 import { WordListToolbar } from '../../components/word/WordListToolbar';
 import { WordRows } from '../../components/word/WordRows';
 import { useWordListState } from '../../hooks/word/useWordListState';
@@ -60,7 +60,7 @@ export function AddFromLibraryScreen({ navigation, route }: StackScreenProps<'Ad
     <StackScreen
       isScrollable={false}
       title={title}
-      actions={<TextButton label={t('common.selectAll')} onPress={selection.selectAllMatches} />}
+      actions={<SelectAllButton selection={selection} />}
       footer={footer}
       footerVariant="raised"
     >

@@ -66,6 +66,27 @@ it('adds the words picked from the library', async () => {
   expect(listHeadwords()).toEqual(['食べる', '図書館', '泳ぐ']);
 });
 
+it('deselects only the matches of the current search in the library picker', async () => {
+  await openTravelWordbook();
+  await pressButton('从词库添加');
+  await pressButton('全选');
+
+  await typeText('搜索假名、汉字、释义或罗马字', '泳');
+  await pressButton('全不选');
+
+  expect(screen.getByRole('button', { name: '加入 2 个单词' })).toBeOnTheScreen();
+});
+
+it('reports that every selected word was already in the wordbook', async () => {
+  await openTravelWordbook();
+  await selectWords('図書館');
+
+  await pressButton('加入单词本');
+  await pressControl('radio', '日剧');
+
+  expect(screen.getByText('这 1 个单词原本就在「日剧」里')).toBeOnTheScreen();
+});
+
 it('reports how many words were added and how many were already there', async () => {
   await openTravelWordbook();
   await selectWords('食べる', '図書館');

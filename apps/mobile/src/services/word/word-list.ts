@@ -2,10 +2,9 @@ import { buildSearchPatterns } from '@wakaba/japanese';
 import { sql } from 'kysely';
 
 import type { WordFilter, WordListItem, WordSort } from '../../models/word/word-query';
+import { WORD_WINDOW_SIZE, type WordWindow } from '../../models/word/word-window';
 import type { Library } from '../library';
 import { buildSearchCondition, selectMatchingWords } from './word-filter';
-
-export const WORD_PAGE_SIZE = 50;
 
 export const SORT_COLUMNS = {
   createdAt: 'createdAt',
@@ -24,7 +23,7 @@ const wordbookCount = sql<number>`(
   select count(*) from wordbookWords where wordId = words.id
 )`.as('wordbookCount');
 
-/** Returns one page: exact search matches first, then in `sort` order, then in the order added. */
+/** Orders exact search matches first, then by `sort`, then as added. Returns one window. */
 export function listWords(
   { database }: Library,
   filter: WordFilter,
@@ -35,16 +34,16 @@ export function listWords(
 
   let query = selectMatchingWords(database, filter);
   if (exactPatterns.length > 0) query = query.orderBy(buildSearchCondition(exactPatterns), 'desc');
-  const page = query
+  const windowRows = query
     .select(['id', 'kana', 'kanji', 'meaning', 'pos', 'stars', 'accuracy'])
     .orderBy(SORT_COLUMNS[sortKey], (order) => order[sortDir]().nullsLast())
     .orderBy('sequence')
-    .limit(WORD_PAGE_SIZE)
+    .limit(WORD_WINDOW_SIZE)
     .offset(offset);
 
-  // The outer query looks up wordbooks for the rows of the page only, not for every match.
+  // The outer query looks up wordbooks for the rows of the window only, not for every match.
   return database
-    .selectFrom(page.as('words'))
+    .selectFrom(windowRows.as('words'))
     .selectAll()
     .select([firstWordbookName, wordbookCount])
     .execute();
@@ -55,6 +54,18 @@ export async function countWords({ database }: Library, filter: WordFilter = {})
     .select(database.fn.countAll<number>().as('wordCount'))
     .executeTakeFirstOrThrow();
   return wordCount;
+}
+
+/** Clamps `requestedOffset`, which is beyond the last match after many words were deleted. */
+export async function readWordWindow(
+  library: Library,
+  filter: WordFilter,
+  sort: WordSort,
+  requestedOffset: number,
+): Promise<WordWindow> {
+  const matchCount = await countWords(library, filter);
+  const offset = Math.max(0, Math.min(requestedOffset, matchCount - WORD_WINDOW_SIZE));
+  return { filter, matchCount, offset, words: await listWords(library, filter, sort, offset) };
 }
 
 export async function listWordIds({ database }: Library, filter: WordFilter): Promise<string[]> {

@@ -1,4 +1,4 @@
-import { countDaysUntilReview, getLearningStage } from './learning-progress';
+import { countDaysUntilReview, getLearningStage } from './review-status';
 
 it.each([
   [0, 0, 'new'],
