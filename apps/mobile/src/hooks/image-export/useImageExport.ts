@@ -9,13 +9,13 @@ import { useServices } from '../useServices';
 export function useImageExport(uri: string | undefined) {
   const { t } = useTranslation();
   const { photoLibrary, sharing, system } = useServices();
-  const playHaptics = useHaptics();
+  const playHaptic = useHaptics();
 
   const saveMutation = useMutation({
     async mutationFn(imageUri: string) {
       if (!(await photoLibrary.requestAddPermission())) return 'denied';
       await photoLibrary.saveImage(imageUri);
-      playHaptics('success');
+      playHaptic('success');
       showToast({ message: t('imageExport.saved') });
       return 'saved';
     },

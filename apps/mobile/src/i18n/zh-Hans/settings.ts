@@ -23,7 +23,7 @@ export const settings = {
     body: '请写下你的建议或遇到的问题：\n\n\n\n应用版本：{{appVersion}}\n系统版本：{{systemDescription}}',
     unavailableTitle: '请用邮件联系我们',
     unavailableMessage:
-      '手机上没有可用的邮件账户。请复制下面的地址，用你常用的邮箱写信。\n\n{{address}}',
+      '手机上没有可用的邮件账号。请复制下面的地址，用你常用的邮箱写信。\n\n{{address}}',
     copyAddress: '复制地址',
     addressCopied: '已复制邮箱地址',
   },
@@ -37,7 +37,7 @@ export const settings = {
     scanHint: '长按或扫码下载',
     wordCountUnit: '个单词',
     dayCountUnit: '天练习',
-    features: { textbooks: '课本词表', practice: '三种练习', reminders: '每日提醒' },
+    features: { textbooks: '教材词表', practice: '三种练习', reminders: '每日提醒' },
     showProgress: '显示我的学习记录',
     progressSummary: '{{wordCount, number}} 个单词 · 练习了 {{dayCount, number}} 天',
     progressFailed: '没能读取学习记录，海报仍然可以分享。',
@@ -46,7 +46,7 @@ export const settings = {
     copyLink: '复制链接',
     linkCopied: '已复制下载链接',
     shareLink: '分享下载链接',
-    message: '我在用「$t(common.appName)」背日语单词，生词随手记，课本词表一键导入。一起来吧！',
+    message: '我在用「$t(common.appName)」背日语单词，生词随手记，教材词表一键导入。一起来吧！',
   },
   about: {
     title: '关于',

@@ -13,7 +13,7 @@ export const settings: Translation<'settings'> = {
   recallKana: '卡片正面顯示假名',
   recallKanaDescription: '用於「看日想中」練習',
   haptics: '觸覺回饋',
-  hapticsDescription: '答題和評星時輕微震動',
+  hapticsDescription: '答題和調整星級時輕微震動',
   backup: '線上備份',
   fullVersionOwned: '已解鎖完整版',
   fullVersionRequired: '需要完整版',
@@ -23,13 +23,13 @@ export const settings: Translation<'settings'> = {
     title: '意見回饋',
     subject: '$t(common.appName)意見回饋',
     body: '請寫下你的建議或遇到的問題：\n\n\n\nApp 版本：{{appVersion}}\n系統版本：{{systemDescription}}',
-    unavailableTitle: '請用郵件聯絡我們',
+    unavailableTitle: '請寫信給我們',
     unavailableMessage:
-      '手機上沒有可用的郵件帳號。請複製下面的地址，用你常用的信箱寫信。\n\n{{address}}',
-    copyAddress: '複製地址',
-    addressCopied: '已複製電子郵件地址',
+      '手機上沒有可用的郵件帳號。請複製下方的電子信箱，用你常用的 App 寫信。\n\n{{address}}',
+    copyAddress: '複製信箱',
+    addressCopied: '已複製電子信箱',
   },
-  copyFailed: '沒能複製，請再試一次。',
+  copyFailed: '無法複製，請再試一次。',
   share: {
     title: '分享給朋友',
     description: '和同學一起背單字',
@@ -39,38 +39,39 @@ export const settings: Translation<'settings'> = {
     scanHint: '掃描 QR Code 下載',
     wordCountUnit: '個單字',
     dayCountUnit: '天練習',
-    features: { textbooks: '課本單字', practice: '三種練習', reminders: '每日提醒' },
+    features: { textbooks: '教材單字', practice: '三種練習', reminders: '每日提醒' },
     showProgress: '顯示我的學習紀錄',
     progressSummary: '{{wordCount, number}} 個單字 · 練習了 {{dayCount, number}} 天',
-    progressFailed: '沒能讀取學習紀錄，海報仍然可以分享。',
+    progressFailed: '無法讀取學習紀錄，海報仍然可以分享。',
     sharePoster: '分享海報',
     savePoster: '儲存海報',
     copyLink: '複製連結',
     linkCopied: '已複製下載連結',
     shareLink: '分享下載連結',
-    message: '我在用「$t(common.appName)」背日文單字，生字隨手記，課本單字表一鍵匯入。一起來吧！',
+    message: '我在用「$t(common.appName)」背日文單字，生字隨手記，教材單字表一鍵匯入。一起來吧！',
   },
   about: {
     title: '關於',
     version: '版本 {{version}}',
-    linkFailed: '沒能開啟連結：{{url}}',
+    linkFailed: '無法開啟連結：{{url}}',
     privacy: {
       title: '哪些資料會離開手機',
       summary:
-        '單字、練習紀錄和設定都儲存在手機裡。App 沒有廣告，也不追蹤你的使用行為，只在下面這些時候送出資料。',
+        '單字、練習紀錄和設定都儲存在手機裡。App 沒有廣告，也不追蹤你的使用行為，只在以下情況送出資料。',
       search: { title: '線上查單字', detail: '把你輸入的搜尋字詞傳送到我們的伺服器。' },
       examples: {
         title: '查看例句',
-        detail: '開啟單字詳情時，把這個單字的假名和漢字傳送到我們的伺服器，不含釋義和筆記。',
+        detail: '開啟單字時，把這個單字的假名和漢字傳送到我們的伺服器，不含釋義和筆記。',
       },
       speech: {
         title: '發音',
-        detail: '由手機的語音引擎朗讀。如果所選語音需要連網，引擎會把朗讀的文字傳送給它的供應商。',
+        detail:
+          '由手機的語音引擎朗讀。如果所選語音需要網路連線，引擎會把朗讀的文字傳送給它的供應商。',
       },
       backup: {
         title: '線上備份',
         detail:
-          '登入時傳送電子郵件地址和驗證碼。你點「立即備份」時，上傳全部單字（含筆記）、單字本、練習紀錄和 App 版本。備份和帳號都可以隨時刪除。',
+          '登入時傳送電子信箱和驗證碼。你點「立即備份」時，上傳全部單字（含筆記）、單字本、練習紀錄和 App 版本。備份和帳號都可以隨時刪除。',
       },
       purchase: { title: '購買完整版', detail: '由 App 商店處理，我們看不到你的付款資訊。' },
       watch: { title: 'Apple Watch', detail: '把單字直接同步到已配對的手錶，不經過我們的伺服器。' },
@@ -80,7 +81,7 @@ export const settings: Translation<'settings'> = {
           '圖片、連結和 CSV 檔案只交給你選擇的 App。回饋郵件附有 App 和系統版本，傳送前可以刪改。',
       },
       footnote:
-        '傳送到伺服器的請求帶有介面語言，登入後還帶有登入憑證。伺服器日誌會記錄 IP 位址和查詢的字詞。如果你開啟了手機系統的雲端備份，其中也可能包含本 App 的資料。',
+        '傳送到伺服器的請求會附上介面語言，登入後還會附上登入憑證。伺服器會記錄 IP 位址和查詢的字詞。如果你開啟了手機系統的雲端備份，其中也可能包含本 App 的資料。',
     },
     sources: {
       title: '內容來源',
@@ -92,7 +93,7 @@ export const settings: Translation<'settings'> = {
       textbooks: {
         title: '教材單字表',
         detail:
-          '按各教材的課次編排，但不是出版社的官方單字表，收錄的單字可能與課本有出入。本 App 與各出版社沒有關聯。',
+          '依各教材的課次編排，但不是出版社的官方單字表，收錄的單字可能與課本有出入。本 App 與各出版社沒有關聯。',
       },
       jlpt: {
         title: 'JLPT 分級',
@@ -105,6 +106,6 @@ export const settings: Translation<'settings'> = {
         link: '中文維基詞典',
       },
     },
-    licenses: '字型與開源授權',
+    licenses: '字型與開放原始碼授權',
   },
 };

@@ -1,13 +1,13 @@
 import type { Translation } from '../translation';
 
 export const wordDetail: Translation<'wordDetail'> = {
-  saveCard: '儲存卡片',
+  saveCard: '儲存單字卡',
   delete: '刪除單字',
   examples: {
     title: '例句',
     showAll: '全部 {{count}} 句',
     loading: '正在查詢例句…',
-    emptyTitle: '暫無例句',
+    emptyTitle: '沒有例句',
     emptyMessage: '遇到好句子時，可以記在筆記裡。',
     writeNote: '寫筆記',
     failures: {
@@ -21,9 +21,9 @@ export const wordDetail: Translation<'wordDetail'> = {
     title: '活用',
     showAll: '全部活用',
     tableTitle: '「{{word}}」的活用',
-    unavailableTitle: '暫無活用表',
+    unavailableTitle: '沒有活用表',
     unavailableMessage: '寫成辭書形並選對詞性後就會顯示。',
-    edit: '去修改',
+    edit: '修改',
     forms: {
       masu: 'ます形',
       desu: 'です形',

@@ -25,5 +25,5 @@ async function countPracticeDays({ database }: Library): Promise<number> {
 }
 
 export async function readLearningProgress(library: Library): Promise<LearningProgress> {
-  return { wordCount: await countWords(library, {}), dayCount: await countPracticeDays(library) };
+  return { wordCount: await countWords(library), dayCount: await countPracticeDays(library) };
 }
