@@ -16,7 +16,7 @@ export function SegmentedRow<Value extends string>({
   return (
     <View className="flex-row flex-wrap items-center justify-end gap-x-2 py-1">
       <RowLabel icon={icon} accent={accent} label={controlProps.label} />
-      <SegmentedControl {...controlProps} />
+      <SegmentedControl {...controlProps} isCompact />
     </View>
   );
 }

@@ -9,6 +9,8 @@ interface SegmentedControlProps<Value> {
   options: readonly { value: Value; label: string }[];
   value: Value;
   onChange: (value: Value) => void;
+  /** As wide as its labels. In Yoga, growing segments would take the whole row beside a label. */
+  isCompact?: boolean;
 }
 
 export function SegmentedControl<Value extends string | number>({
@@ -16,6 +18,7 @@ export function SegmentedControl<Value extends string | number>({
   options,
   value,
   onChange,
+  isCompact = false,
 }: SegmentedControlProps<Value>) {
   return (
     <View role="radiogroup" aria-label={label} className="flex-row px-[3px]">
@@ -29,7 +32,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-label={option.label}
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            className="min-h-11 grow py-1.5 active:opacity-70"
+            className={cx('min-h-11 py-1.5 active:opacity-70', !isCompact && 'grow')}
           >
             <View
               className={cx(
