@@ -1,4 +1,3 @@
-import { cva, type VariantProps } from 'class-variance-authority';
 import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import type { ColorToken } from '../../theme/colors';
@@ -6,43 +5,45 @@ import { useTheme } from '../../theme/ThemeProvider';
 
 export const MAX_FONT_SCALE = 1.5;
 
-const textVariants = cva('', {
-  variants: {
-    size: {
-      small: 'text-small',
-      caption: 'text-caption',
-      body: 'text-body',
-      section: 'text-section',
-      headword: 'text-headword',
-      title: 'text-title',
-      display: 'text-display',
-      card: 'text-card',
-    },
-    isBold: { true: 'font-bold' },
-  },
-  defaultVariants: { size: 'body' },
-});
+const SIZES = {
+  small: { fontSize: 12, lineHeight: 16 },
+  caption: { fontSize: 13, lineHeight: 18 },
+  body: { fontSize: 15, lineHeight: 22 },
+  section: { fontSize: 17, lineHeight: 24 },
+  headword: { fontSize: 21, lineHeight: 30 },
+  title: { fontSize: 28, lineHeight: 38 },
+  display: { fontSize: 36, lineHeight: 48 },
+  card: { fontSize: 50, lineHeight: 66 },
+};
 
-export interface TextProps extends NativeTextProps, VariantProps<typeof textVariants> {
+export interface TextProps extends NativeTextProps {
+  size?: keyof typeof SIZES;
+  isBold?: boolean;
   color?: ColorToken;
 }
 
 /** Chinese or mixed text in the system font. `className` is for layout only. */
 export function Text({
-  size,
+  size = 'body',
   isBold,
   color = 'foreground',
-  className,
   style,
   ...textProps
 }: TextProps) {
   const { colors } = useTheme();
+  const { fontSize, lineHeight } = SIZES[size];
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...textProps}
-      className={textVariants({ size, isBold, className })}
-      style={[{ color: colors[color] }, style]}
+      style={[
+        { color: colors[color], fontSize },
+        // Yoga can round a 24-point frame to 23.99997. No font size then fits a fixed 24-point line,
+        // and iOS draws the text at its minimum of 4 points.
+        !textProps.adjustsFontSizeToFit && { lineHeight },
+        isBold && { fontWeight: 'bold' },
+        style,
+      ]}
     />
   );
 }
