@@ -32,6 +32,12 @@ it('accepts a format version newer than the server', async () => {
   await expect(summarizeUpload(buildUpload({ formatVersion: 99 }))).resolves.toBeDefined();
 });
 
+it('does not blame the document for a file that cannot be read', async () => {
+  const summary = readDocumentSummary(join(directory, 'missing.json.gz'));
+
+  await expect(summary).rejects.toMatchObject({ code: 'ENOENT' });
+});
+
 it.each([
   ['no content', gzipSync('')],
   ['an array at the top level', gzipSync(`[${DOCUMENT}]`)],

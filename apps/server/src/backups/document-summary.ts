@@ -1,34 +1,34 @@
 import { createReadStream } from 'node:fs';
-import { Writable } from 'node:stream';
-import { pipeline } from 'node:stream/promises';
+import { pipeline } from 'node:stream';
 import { TextDecoder } from 'node:util';
 import { createGunzip } from 'node:zlib';
 import { backupVersionsSchema } from '@wakaba/contracts';
-import { parser, type Token } from 'stream-json/parser.js';
+import { getManyValues, none } from 'stream-chain';
+import { jsonParser, type Token, type TokenSource } from 'stream-json/parser.js';
 import { z } from 'zod';
 import { ApiError } from '../http/api-error';
 
 /** The parser holds one scalar and the stack of open containers; these limits bound both. */
 const PARSER_OPTIONS = { streamValues: false, maxPackedLength: 1_000_000, maxDepth: 32 };
+/** Each chunk is a round trip to zlib's thread, which is slow at the default of 16 kB. */
+const GUNZIP_OPTIONS = { chunkSize: 64 * 1024 };
 
 const summarySchema = backupVersionsSchema.extend({
   words: z.object({ length: z.int() }, 'Expected an array'),
 });
 
-export type DocumentSummary = { wordCount: number; appVersion: string };
+type DocumentSummary = { wordCount: number; appVersion: string };
+/** `none` is the end of the input as an argument, and the absence of tokens as a result. */
+type Parser = (text: string | typeof none) => ReturnType<TokenSource>;
 
 /** Keeps the top-level fields of `summarySchema` from a token stream. An array keeps only its length. */
-class FieldCollector extends Writable {
+class FieldCollector {
   readonly fields: Record<string, unknown> = {};
   private depth = 0;
   private currentKey = '';
   private currentArray = { length: 0 };
 
-  constructor() {
-    super({ objectMode: true });
-  }
-
-  override _write(token: Token, _encoding: string, callback: () => void): void {
+  addToken(token: Token): void {
     if (token.name === 'endObject' || token.name === 'endArray') {
       this.depth--;
     } else if (token.name === 'keyValue') {
@@ -38,7 +38,6 @@ class FieldCollector extends Writable {
       if (this.depth === 2) this.currentArray.length++;
       if (token.name === 'startObject' || token.name === 'startArray') this.depth++;
     }
-    callback();
   }
 
   private collectField(token: Token): void {
@@ -51,25 +50,38 @@ class FieldCollector extends Writable {
   }
 }
 
-async function* decodeUtf8(chunks: AsyncIterable<Buffer>): AsyncIterable<string> {
+/** Calls the parser directly, because a stream of single tokens costs nearly as much as parsing. */
+async function collectFields(chunks: AsyncIterable<Buffer>): Promise<Record<string, unknown>> {
   const decoder = new TextDecoder('utf-8', { fatal: true });
-  for await (const chunk of chunks) yield decoder.decode(chunk, { stream: true });
-  yield decoder.decode();
+  const collector = new FieldCollector();
+  const parser = jsonParser(PARSER_OPTIONS) as Parser;
+  function parseText(text: string | typeof none): void {
+    const tokens = parser(text);
+    if (tokens === none) return;
+    for (const token of getManyValues(tokens)) collector.addToken(token);
+  }
+
+  for await (const chunk of chunks) parseText(decoder.decode(chunk, { stream: true }));
+  parseText(decoder.decode());
+  parseText(none);
+  return collector.fields;
 }
 
-/** Streams the gzipped document at `filePath`, and throws `invalid_backup` unless it is complete. */
-export async function readDocumentSummary(filePath: string): Promise<DocumentSummary> {
-  const collector = new FieldCollector();
+async function readFields(filePath: string): Promise<Record<string, unknown>> {
+  // An error of either stream is thrown where `chunks` is iterated.
+  const chunks = pipeline(createReadStream(filePath), createGunzip(GUNZIP_OPTIONS), () => {});
   try {
-    const tokenizer = parser.asStream(PARSER_OPTIONS);
-    await pipeline(createReadStream(filePath), createGunzip(), decodeUtf8, tokenizer, collector);
+    return await collectFields(chunks);
   } catch (error) {
     // A failed system call is a fault of the disk, not of the document.
     if (!(error instanceof Error) || 'syscall' in error) throw error;
     throw new ApiError('invalid_backup', `The document is not valid JSON: ${error.message}`);
   }
+}
 
-  const result = summarySchema.safeParse(collector.fields);
+/** Streams the gzipped document at `filePath`, and throws `invalid_backup` unless it is complete. */
+export async function readDocumentSummary(filePath: string): Promise<DocumentSummary> {
+  const result = summarySchema.safeParse(await readFields(filePath));
   if (!result.success) throw new ApiError('invalid_backup', z.prettifyError(result.error));
   return { wordCount: result.data.words.length, appVersion: result.data.appVersion };
 }
