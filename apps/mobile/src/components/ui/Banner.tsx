@@ -1,6 +1,7 @@
 import { cx } from 'class-variance-authority';
 import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { Text } from './Text';
 import { TextButton } from './TextButton';
@@ -24,10 +25,10 @@ interface BannerProps {
 /** A message that stays on the screen, with its next step. */
 export function Banner({ message, tone = 'info', action }: BannerProps) {
   const { background, color, icon } = TONES[tone];
+  useAnnouncement(message);
   return (
     <View
       role="alert"
-      aria-live="polite"
       className={cx('flex-row items-center gap-2 rounded-control px-3', background)}
     >
       <Icon name={icon} color={color} />

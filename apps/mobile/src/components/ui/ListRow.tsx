@@ -8,7 +8,7 @@ import { Text } from './Text';
 
 export interface RowLabelProps {
   label: string;
-  description?: ReactNode;
+  description?: string;
   icon?: IconName;
   accent?: Accent;
   labelColor?: ColorToken;
@@ -41,6 +41,7 @@ export function ListRow({
     <Pressable
       role="button"
       aria-label={labelProps.label}
+      accessibilityHint={labelProps.description}
       aria-valuetext={value}
       onPress={() => onPress()}
       className="min-h-[52px] flex-row items-center gap-2 py-1 active:opacity-60"

@@ -17,6 +17,7 @@ export function OptionRow({ role, isChecked, onPress, detail, ...labelProps }: O
     <Pressable
       role={role}
       aria-label={labelProps.label}
+      accessibilityHint={labelProps.description}
       aria-checked={isChecked}
       onPress={() => onPress()}
       className="min-h-[52px] flex-row items-center gap-3 py-1 active:opacity-60"

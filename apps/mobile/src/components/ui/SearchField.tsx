@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, View } from 'react-native';
 
+import { useUncontrolledText } from '../../hooks/useUncontrolledText';
 import { SHADOWS } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Icon } from './Icon';
@@ -23,18 +24,17 @@ export function SearchField({
   placeholder,
   onChangeText,
   onSubmit,
-  initialText = '',
+  initialText,
   autoFocus,
 }: SearchFieldProps) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const inputRef = useRef<TextInput>(null);
-  const [defaultText] = useState(initialText);
-  const [hasText, setHasText] = useState(initialText !== '');
+  const { text, setText, defaultValue } = useUncontrolledText(initialText);
 
-  function handleChangeText(text: string) {
-    setHasText(text !== '');
-    onChangeText(text);
+  function handleChangeText(nextText: string) {
+    setText(nextText);
+    onChangeText(nextText);
   }
 
   function clearText() {
@@ -53,7 +53,7 @@ export function SearchField({
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}
-        defaultValue={defaultText}
+        defaultValue={defaultValue}
         autoFocus={autoFocus}
         autoCapitalize="none"
         returnKeyType="search"
@@ -64,7 +64,7 @@ export function SearchField({
         onSubmitEditing={onSubmit}
         className="min-h-[52px] min-w-0 flex-1 text-[15px] text-foreground outline-none"
       />
-      {hasText && (
+      {text !== '' && (
         <IconButton icon="close-circle" label={t('common.clearSearch')} onPress={clearText} />
       )}
     </View>

@@ -2,6 +2,8 @@ import { cva } from 'class-variance-authority';
 import { useState, type ReactNode, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useUncontrolledText } from '../../hooks/useUncontrolledText';
 import { JAPANESE_FONT_FAMILY } from '../../theme/theme';
 import { useTheme } from '../../theme/ThemeProvider';
 import { Icon } from './Icon';
@@ -40,11 +42,14 @@ export function TextField({
   children,
   className,
   style,
+  defaultValue: initialText,
+  onChangeText,
   onFocus,
   onBlur,
   ...inputProps
 }: TextFieldProps) {
   const { colors } = useTheme();
+  const { defaultValue, setText } = useUncontrolledText(initialText);
   const [isFocused, setIsFocused] = useState(false);
   const focusState = isFocused ? 'focused' : 'idle';
 
@@ -58,6 +63,11 @@ export function TextField({
         placeholderTextColor={colors.muted}
         cursorColor={colors.primary}
         {...inputProps}
+        defaultValue={defaultValue}
+        onChangeText={(text) => {
+          setText(text);
+          onChangeText?.(text);
+        }}
         onFocus={(event) => {
           setIsFocused(true);
           onFocus?.(event);
@@ -84,8 +94,9 @@ export function FieldLabel({ label }: { label: string }) {
 }
 
 export function FieldError({ message }: { message: string }) {
+  useAnnouncement(message);
   return (
-    <View role="alert" aria-live="polite" className="flex-row items-center gap-1">
+    <View role="alert" className="flex-row items-center gap-1">
       <Icon name="alert-circle" size={16} color="danger" />
       <Text size="caption" color="danger" className="shrink">
         {message}
