@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
 export interface Confirmation {
@@ -9,22 +10,41 @@ export interface Confirmation {
   isDestructive?: boolean;
 }
 
-interface DialogState {
-  request: { confirmation: Confirmation; resolve: (isConfirmed: boolean) => void } | null;
-  /** Counts every open dialog, including the one that shows `request`. */
-  openDialogCount: number;
+export interface DialogContent {
+  title: string;
+  message?: string;
+  onClose: () => void;
+  children: ReactNode;
 }
 
-export const useDialogStore = create<DialogState>(() => ({ request: null, openDialogCount: 0 }));
+interface DialogState {
+  request: { confirmation: Confirmation; resolve: (isConfirmed: boolean) => void } | null;
+  /** Every open dialog by id, in opening order, including the one that shows `request`. */
+  openDialogs: ReadonlyMap<string, DialogContent>;
+}
 
-export function changeOpenDialogCount(difference: 1 | -1): void {
-  useDialogStore.setState((state) => ({ openDialogCount: state.openDialogCount + difference }));
+export const useDialogStore = create<DialogState>(() => ({
+  request: null,
+  openDialogs: new Map(),
+}));
+
+/** Opens the dialog `id`, or updates it if it is open. */
+export function showDialog(id: string, content: DialogContent): void {
+  useDialogStore.setState((state) => ({
+    openDialogs: new Map(state.openDialogs).set(id, content),
+  }));
+}
+
+export function hideDialog(id: string): void {
+  const openDialogs = new Map(useDialogStore.getState().openDialogs);
+  openDialogs.delete(id);
+  useDialogStore.setState({ openDialogs });
 }
 
 /** Whether a dialog other than a confirmation is open. Such a dialog may hold typed text. */
 export function isFormDialogOpen(): boolean {
-  const { request, openDialogCount } = useDialogStore.getState();
-  return openDialogCount > (request ? 1 : 0);
+  const { request, openDialogs } = useDialogStore.getState();
+  return openDialogs.size > (request ? 1 : 0);
 }
 
 export function resolveConfirmation(isConfirmed: boolean): void {

@@ -1,66 +1,25 @@
-import { useEffect, type ReactNode } from 'react';
-import { Modal, ScrollView, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useId, useLayoutEffect } from 'react';
+import { Keyboard } from 'react-native';
 
 import type { DisclosureProps } from '../../hooks/useDisclosure';
-import { changeOpenDialogCount } from '../../stores/dialog-store';
-import { ThemeProvider, useTheme } from '../../theme/ThemeProvider';
-import { Text } from './Text';
+import { hideDialog, showDialog, type DialogContent } from '../../stores/dialog-store';
 
-interface DialogProps extends DisclosureProps {
-  title: string;
-  message?: string;
-  /** Mounted only while the dialog is open. */
-  children: ReactNode;
-}
+/**
+ * `children` are mounted only while the dialog is open, and render in `DialogHost`, outside the
+ * screen's own contexts.
+ */
+export function Dialog({ isOpen, ...content }: DisclosureProps & DialogContent) {
+  const id = useId();
 
-export function Dialog({ isOpen, onClose, title, message, children }: DialogProps) {
-  const theme = useTheme();
-
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isOpen) return;
-    changeOpenDialogCount(1);
-    return () => changeOpenDialogCount(-1);
-  }, [isOpen]);
+    Keyboard.dismiss();
+    return () => hideDialog(id);
+  }, [id, isOpen]);
 
-  if (!isOpen) return null;
+  useLayoutEffect(() => {
+    if (isOpen) showDialog(id, content);
+  });
 
-  return (
-    // No animation: iOS cannot present a second modal while the first is still animating out.
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="none"
-      onRequestClose={onClose}
-    >
-      <ThemeProvider theme={theme} className="flex-1 bg-backdrop">
-        <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow items-center justify-center px-6 py-12"
-          >
-            <View
-              role="alertdialog"
-              aria-label={title}
-              testID="dialog"
-              className="w-full max-w-[380px] gap-4 rounded-card bg-surface p-5"
-            >
-              <View className="gap-2 pt-1">
-                <Text role="heading" isBold size="headword" className="text-center">
-                  {title}
-                </Text>
-                {message !== undefined && (
-                  <Text color="muted" className="text-center">
-                    {message}
-                  </Text>
-                )}
-              </View>
-              {children}
-            </View>
-          </ScrollView>
-        </KeyboardAvoidingView>
-      </ThemeProvider>
-    </Modal>
-  );
+  return null;
 }

@@ -9,8 +9,10 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useBackButton } from '../../hooks/useBackButton';
 import type { DisclosureProps } from '../../hooks/useDisclosure';
+import { changeVisibleSheetCount } from '../../stores/sheet-store';
 import { useTheme } from '../../theme/ThemeProvider';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
@@ -20,6 +22,11 @@ const MAX_HEIGHT_RATIO = 0.86;
 const ANIMATION = { duration: 220 };
 
 function Backdrop(backdropProps: BottomSheetBackdropProps) {
+  useEffect(() => {
+    changeVisibleSheetCount(1);
+    return () => changeVisibleSheetCount(-1);
+  }, []);
+
   return (
     <BottomSheetBackdrop
       {...backdropProps}
@@ -64,6 +71,7 @@ export function Sheet({
   const isPresentedRef = useRef(false);
 
   useBackButton(isOpen, onClose);
+  useAnnouncement(isOpen ? title : null);
 
   useEffect(() => {
     if (isOpen === isPresentedRef.current) return;

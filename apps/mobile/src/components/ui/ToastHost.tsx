@@ -13,6 +13,9 @@ import { TextButton } from './TextButton';
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
+/** A message can quote a headword of 100 characters. */
+const MAX_LINE_COUNT = 4;
+
 /** Clears the tab bar and a screen's main button. */
 const BOTTOM_OFFSET = 92;
 
@@ -50,7 +53,7 @@ export function ToastHost() {
           style={SHADOWS.floating}
         >
           <Icon {...TONE_ICONS[tone]} size={22} />
-          <Text color="header-foreground" className="flex-1 py-3">
+          <Text color="header-foreground" numberOfLines={MAX_LINE_COUNT} className="flex-1 py-3">
             {message}
           </Text>
           {action && (
