@@ -1,11 +1,11 @@
+import { addDays } from 'date-fns';
+
 import { listSelectedWords } from '../src/models/textbook/textbook-selection';
 import { loadVolume } from '../src/services/textbook/textbooks';
 import { importWords } from '../src/services/word-import/import-words';
 
 /** 标日初级上, whose lesson 7 teaches 食べる. */
 export const TEST_VOLUME = loadVolume('biaori-elementary-1', 'zh-Hans');
-
-const DAY_MS = 86_400_000;
 
 export function countLessonWords(...lessonNumbers) {
   return lessonNumbers.flatMap((lessonNo) => TEST_VOLUME.lessons[lessonNo - 1].words).length;
@@ -17,7 +17,7 @@ export function importLesson(
   lessonNo,
   { volume = TEST_VOLUME, name = volume.wordbookName } = {},
 ) {
-  library.clock.setTime(library.clock.getTime() + DAY_MS);
+  library.clock.setTime(addDays(library.clock.getTime(), 1));
   const selectedIds = new Set(volume.lessons[lessonNo - 1].words.map((word) => word.id));
   return importWords(library, {
     words: listSelectedWords(volume.lessons, selectedIds),

@@ -26,9 +26,7 @@ export function useVolumeStatus(volumeId: string, isEnabled = true) {
   return useLibraryQuery(
     ['volumeStatus', volumeId],
     (library) => getVolumeStatus(library, volumeId),
-    {
-      enabled: isEnabled,
-    },
+    { enabled: isEnabled },
   );
 }
 

@@ -1,5 +1,5 @@
-import { findNextLesson, formatLessonNumbers, getLesson, parseLessonId } from './textbook';
 import { buildLesson } from '../../../testing/textbooks';
+import { findNextLesson, formatLessonNumbers, getLesson, parseLessonId } from './textbook';
 
 it.each([
   [[17], '17'],

@@ -1,55 +1,57 @@
 import { buildDuplicateKey } from '@wakaba/japanese';
 import { sql } from 'kysely';
 
-import type { Database } from '../../database/tables';
+import { selectValues } from '../../database/bulk';
 import { parseLessonId, type LessonRef, type VolumeStatus } from '../../models/textbook/textbook';
 import type { ImportTarget } from '../../models/word-import/word-import';
+import type { Word } from '../../models/word/word';
 import type { Library } from '../library';
 import { findExistingKeys } from '../word-import/existing-words';
 import { loadVolumeAsset } from './volume-assets';
 
-/** Starts a query on the words imported from `volumeId`, or from any volume. */
-function selectImportedWords(database: Database, volumeId?: string) {
-  const query = database.selectFrom('words').where('source', '=', 'textbook');
-  return volumeId === undefined ? query : query.where('sourceRef', 'like', `${volumeId}/%`);
+/** About four lessons. Reading the links of all 3,400 words of N1 takes longer than a frame. */
+const RECENT_WORD_LIMIT = 200;
+
+type ImportedWord = Pick<Word, 'id' | 'sourceRef' | 'createdAt'>;
+
+/** Starts a query on the words imported from textbooks, newest first. */
+function selectImportedWords({ database }: Library) {
+  return database
+    .selectFrom('words')
+    .select(['id', 'sourceRef', 'createdAt'])
+    .where('source', '=', 'textbook')
+    .orderBy('sequence', 'desc');
 }
 
-function selectLastImportedWord(database: Database, volumeId?: string) {
-  return selectImportedWords(database, volumeId).orderBy('sequence', 'desc').limit(1);
-}
-
-export async function findLastImportedLesson(
-  { database }: Library,
-  volumeId?: string,
-): Promise<LessonRef | null> {
-  const word = await selectLastImportedWord(database, volumeId)
-    .select('sourceRef')
-    .executeTakeFirst();
+function getSourceLesson(word: ImportedWord | undefined): LessonRef | null {
   return word?.sourceRef ? parseLessonId(word.sourceRef) : null;
 }
 
+export async function findLastImportedLesson(library: Library): Promise<LessonRef | null> {
+  return getSourceLesson(await selectImportedWords(library).limit(1).executeTakeFirst());
+}
+
 /**
- * Finds the wordbook that has more than half of the words last imported from `volumeId`. Links,
- * unlike a stored name or id, remain valid after a rename, a merge and a restore.
+ * Finds the wordbook that has more than half of the last import among `recentWords`. Links, unlike
+ * a stored name or id, remain valid after a rename, a merge and a restore.
  */
 async function findLastTarget(
   { database }: Library,
-  volumeId: string,
+  recentWords: ImportedWord[],
 ): Promise<ImportTarget | null> {
   // The words of one import have the same `createdAt`.
-  const lastImport = await selectImportedWords(database, volumeId)
-    .select(({ fn }) => ['createdAt', fn.countAll<number>().as('wordCount')])
-    .where('createdAt', '=', selectLastImportedWord(database, volumeId).select('createdAt'))
-    .groupBy('createdAt')
-    .executeTakeFirst();
-  if (!lastImport) return null;
+  const lastImportAt = recentWords[0]?.createdAt;
+  if (lastImportAt === undefined) return null;
+  const lastImportWords = recentWords.filter(({ createdAt }) => createdAt === lastImportAt);
 
-  const wordbook = await selectImportedWords(database, volumeId)
+  const wordbook = await database
+    .selectFrom('words')
     .innerJoin('wordbookWords', 'wordId', 'words.id')
     .innerJoin('wordbooks', 'wordbooks.id', 'wordbookId')
     .select(['name', 'isTextbook'])
+    .where('words.id', 'in', selectValues(recentWords.map(({ id }) => id)))
     .groupBy('wordbooks.id')
-    .having(sql`sum(words.createdAt = ${lastImport.createdAt})`, '>', lastImport.wordCount / 2)
+    .having(sql`sum(words.createdAt = ${lastImportAt})`, '>', lastImportWords.length / 2)
     .orderBy(({ fn }) => fn.countAll(), 'desc')
     .orderBy('isTextbook', 'desc')
     .orderBy('wordbooks.createdAt')
@@ -60,9 +62,13 @@ async function findLastTarget(
 
 export async function getVolumeStatus(library: Library, volumeId: string): Promise<VolumeStatus> {
   const duplicateKeys = loadVolumeAsset(volumeId).words.map(buildDuplicateKey);
+  const recentWords = await selectImportedWords(library)
+    .where('sourceRef', 'like', `${volumeId}/%`)
+    .limit(RECENT_WORD_LIMIT)
+    .execute();
   return {
     existingKeys: await findExistingKeys(library, duplicateKeys),
-    lastLessonNo: (await findLastImportedLesson(library, volumeId))?.lessonNo ?? null,
-    lastTarget: await findLastTarget(library, volumeId),
+    lastLessonNo: getSourceLesson(recentWords[0])?.lessonNo ?? null,
+    lastTarget: await findLastTarget(library, recentWords),
   };
 }
