@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { createReminderDevice, pickTime } from '../../../testing/reminder-screens';
+import { createReminderDevice, enterForeground, pickTime } from '../../../testing/reminder-screens';
 import { pressButton, pressControl, renderWithProviders, typeText } from '../../../testing/render';
 
 async function openEnabledReminder({ timePicker, ...options } = {}) {
@@ -32,6 +32,16 @@ it('moves the reminder to tomorrow when the picked time has passed', async () =>
 
   expect(screen.getByText('下一条：明天 07:45')).toBeOnTheScreen();
   expect(notifications.listPendingReminders()).toMatchObject([{ repeatTime: '07:45' }]);
+});
+
+it("shows tomorrow's reminder as today's when the app returns the next morning", async () => {
+  const device = await openEnabledReminder();
+  await pickTime('提醒时间', '07:45');
+
+  device.services.clock.setTime(new Date(2027, 0, 9, 7));
+  await enterForeground(device);
+
+  expect(screen.getByText('下一条：今天 07:45')).toBeOnTheScreen();
 });
 
 it('keeps the time when the sheet is closed without confirming', async () => {
