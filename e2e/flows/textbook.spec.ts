@@ -49,8 +49,8 @@ test('a lesson is imported in two parts across a restart, then practised', async
     await pressControl(page, 'checkbox', '第 1 课');
     await pressButton(page, '完成');
     await expect(page.getByText(`符合条件的单词 ${lessonWordCount} 个`)).toBeVisible();
-    await pressButton(page, '开始练习');
-    await expect(page.getByText('1/20', { exact: true })).toBeVisible();
+    await pressButton(page, '每词一遍');
+    await expect(page.getByText(`1/${lessonWordCount}`, { exact: true })).toBeVisible();
   });
 });
 

@@ -1,14 +1,12 @@
 import { openApp, pressButton, pressControl, typeText } from '../support/app';
-import { defineTour } from '../support/tour';
-
-type Tour = Parameters<Parameters<typeof defineTour>[1]>[0];
+import { defineTour, type Tour } from '../support/tour';
 
 async function openPracticeTab({ page, text }: Tour, scenario = 'sampleLibrary') {
   await openApp(page, { scenario });
   await pressControl(page, 'tab', text.common.tabs.PracticeSetup);
 }
 
-async function selectFilter({ page, text }: Tour, filterName: string, optionName: string) {
+async function selectFilter({ page, text }: Tour, filterName: string, optionName: string | RegExp) {
   await pressButton(page, filterName);
   await pressControl(page, 'checkbox', optionName);
   await pressButton(page, text.common.done);
@@ -35,6 +33,12 @@ defineTour('practice setup', async (tour) => {
   await typeText(page, text.practice.roundCount.label, '300');
   await pressButton(page, text.common.done);
   await saveScreenshot('practice-setup-round-count');
+});
+
+defineTour('practice of a lesson that is not imported', async (tour) => {
+  await openPracticeTab(tour);
+  await selectFilter(tour, tour.text.practice.setup.lessons, /^第 24 /);
+  await tour.saveScreenshot('practice-setup-lesson-not-imported');
 });
 
 defineTour('recall practice', async (tour) => {

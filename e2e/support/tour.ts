@@ -25,7 +25,7 @@ const VARIANTS = [
 const SAFE_AREA_INSETS = { top: 28, bottom: 16 };
 const ANIMATION_DURATION_MS = 600;
 
-interface Tour {
+export interface Tour {
   page: Page;
   /** The app's text in the variant's language, for finding controls by their labels. */
   text: typeof zhHant;

@@ -1,7 +1,7 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { PracticeWord } from '../../models/practice/practice-session';
 import { usePracticeStore } from '../../stores/practice-store';
 import { Button } from '../ui/Button';
@@ -22,10 +22,7 @@ export function AnswerFeedback({ word, isCorrect, onNext }: AnswerFeedbackProps)
   const isLastRound = usePracticeStore(({ run }) => run?.round.number === run?.roundCount);
   const verdict = t(isCorrect ? 'practice.session.correct' : 'practice.session.wrong');
   const color = isCorrect ? 'success' : 'danger';
-
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(verdict);
-  }, [verdict]);
+  useAnnouncement(verdict);
 
   return (
     <>

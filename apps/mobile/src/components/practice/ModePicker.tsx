@@ -2,7 +2,11 @@ import { cx } from 'class-variance-authority';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 
-import { isChoiceMode, type PracticeMode } from '../../models/practice/practice-session';
+import {
+  isChoiceMode,
+  type ChoiceMode,
+  type PracticeMode,
+} from '../../models/practice/practice-session';
 import { SHADOWS } from '../../theme/theme';
 import { IconTile } from '../ui/IconTile';
 import { Text } from '../ui/Text';
@@ -10,13 +14,15 @@ import { PRACTICE_MODE_ICONS } from './practice-mode-icons';
 
 interface ModePickerProps {
   value: PracticeMode;
+  /** The direction that the middle tile selects. */
+  choiceMode: ChoiceMode;
   onChange: (mode: PracticeMode) => void;
 }
 
 /** Three tiles. Both directions of mode B share the middle one. */
-export function ModePicker({ value, onChange }: ModePickerProps) {
+export function ModePicker({ value, choiceMode, onChange }: ModePickerProps) {
   const { t } = useTranslation();
-  const modes: PracticeMode[] = ['A', isChoiceMode(value) ? value : 'B_zhToKana', 'C'];
+  const modes: PracticeMode[] = ['A', isChoiceMode(value) ? value : choiceMode, 'C'];
 
   return (
     <View role="radiogroup" aria-label={t('practice.setup.mode')} className="flex-row gap-2.5">

@@ -20,13 +20,18 @@ export function ReviewCard({ setup: { mode, roundCount } }: { setup: PracticeSet
   const { clock } = useServices();
   const { formatDate } = useDateFormat();
   const { data: status, isError, refetch } = useReviewStatus();
-  const start = useStartPractice(() => ({ source: 'review', mode, roundCount }));
+  const startMutation = useStartPractice(() => ({ source: 'review', mode, roundCount }));
   const isCompleted = status?.dueCount === 0 && status.newCount === 0;
 
   function describeStatus({ dueCount, newCount, nextDueAt }: ReviewStatus): string {
-    if (dueCount > 0) return t('practice.review.due', { count: dueCount });
+    const newRoundCount = Math.min(newCount, roundCount - dueCount);
+    if (dueCount > 0) {
+      return newRoundCount > 0
+        ? t('practice.review.dueAndNew', { dueCount, newCount: newRoundCount })
+        : t('practice.review.due', { count: dueCount });
+    }
     if (newCount > 0 || nextDueAt === null) {
-      return t('practice.review.newWordsOnly', { count: Math.min(newCount, roundCount) });
+      return t('practice.review.newWordsOnly', { count: newRoundCount });
     }
     return differenceInCalendarDays(nextDueAt, clock.getTime()) === 1
       ? t('practice.review.nextTomorrow')
@@ -55,8 +60,8 @@ export function ReviewCard({ setup: { mode, roundCount } }: { setup: PracticeSet
         <Button
           size="small"
           label={t('practice.review.start')}
-          isDisabled={start.isPending}
-          onPress={start.mutate}
+          isDisabled={startMutation.isPending}
+          onPress={startMutation.mutate}
         />
       )}
     </Card>

@@ -42,16 +42,6 @@ export function ScoreSummary({ summary }: { summary: PracticeSummary }) {
           value={formatDuration(durationMs)}
         />
       </View>
-      {wrongCount === 0 && (
-        <Card>
-          <EmptyState
-            icon="trophy"
-            accent="amber"
-            title={t('practice.results.perfectTitle')}
-            message={t('practice.results.perfectMessage')}
-          />
-        </Card>
-      )}
     </>
   );
 }

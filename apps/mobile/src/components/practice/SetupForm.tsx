@@ -31,7 +31,11 @@ export function SetupForm({ setup, onChange }: SetupFormProps) {
     <View className="flex-1" style={{ paddingBottom }}>
       <ScrollView showsVerticalScrollIndicator={false} contentContainerClassName="gap-2.5">
         <ReviewCard setup={setup} />
-        <ModePicker value={setup.mode} onChange={(mode) => onChange({ mode })} />
+        <ModePicker
+          value={setup.mode}
+          choiceMode={setup.choiceMode}
+          onChange={(mode) => onChange({ mode })}
+        />
         <Card padding="none" className="px-4">
           {isChoiceMode(setup.mode) && (
             <View className="pt-2">
@@ -39,7 +43,7 @@ export function SetupForm({ setup, onChange }: SetupFormProps) {
                 label={t('practice.setup.direction')}
                 options={directionOptions}
                 value={setup.mode}
-                onChange={(mode) => onChange({ mode })}
+                onChange={(mode) => onChange({ mode, choiceMode: mode })}
               />
             </View>
           )}

@@ -3,21 +3,31 @@ import { View } from 'react-native';
 
 import { usePoolStatus } from '../../hooks/practice/usePracticeQueries';
 import { useStartPractice } from '../../hooks/practice/useStartPractice';
-import { hasActiveFilter, type PracticeSetup } from '../../models/practice/practice-setup';
+import { roundCountSchema, type PracticeSetup } from '../../models/practice/practice-setup';
 import { Banner } from '../ui/Banner';
 import { Button } from '../ui/Button';
 import { Text } from '../ui/Text';
+import { BlockerBanner } from './BlockerBanner';
 
 interface StartBarProps {
   setup: PracticeSetup;
   onClearFilters: () => void;
 }
 
-/** The Start button, under the matching word count or the reason why it is disabled. */
+/** The start buttons, under the matching word count or the reason why practice cannot start. */
 export function StartBar({ setup, onClearFilters }: StartBarProps) {
   const { t } = useTranslation();
   const { data: status, isError, refetch } = usePoolStatus(setup);
-  const start = useStartPractice(() => ({ source: 'filters', ...setup }));
+  const { mode, filters } = setup;
+  const startMutation = useStartPractice((roundCount: number) => ({
+    source: 'filters',
+    mode,
+    filters,
+    roundCount,
+  }));
+  // For a dictation, which asks every word of a lesson once, whatever the remembered round count.
+  const canStartEachOnce =
+    status?.blocker === null && roundCountSchema.safeParse(status.matchCount).success;
 
   function renderStatus() {
     if (isError) {
@@ -25,12 +35,12 @@ export function StartBar({ setup, onClearFilters }: StartBarProps) {
       return <Banner tone="error" message={t('common.readFailedTitle')} action={retryAction} />;
     }
     if (status?.blocker) {
-      const clearAction = { label: t('practice.setup.clearFilters'), onPress: onClearFilters };
       return (
-        <Banner
-          tone="warning"
-          message={t(`practice.setup.blockers.${status.blocker}`, { count: status.matchCount })}
-          action={hasActiveFilter(setup.filters) ? clearAction : undefined}
+        <BlockerBanner
+          blocker={status.blocker}
+          matchCount={status.matchCount}
+          filters={filters}
+          onClearFilters={onClearFilters}
         />
       );
     }
@@ -46,12 +56,24 @@ export function StartBar({ setup, onClearFilters }: StartBarProps) {
   return (
     <View className="gap-1.5 pt-1.5">
       {renderStatus()}
-      <Button
-        label={t('practice.setup.start')}
-        isDisabled={status?.blocker !== null}
-        isLoading={start.isPending}
-        onPress={start.mutate}
-      />
+      <View className="flex-row gap-2.5">
+        {canStartEachOnce && (
+          <Button
+            variant="secondary"
+            label={t('practice.setup.startEachOnce')}
+            isDisabled={startMutation.isPending}
+            onPress={() => startMutation.mutate(status.matchCount)}
+            className="flex-[2]"
+          />
+        )}
+        <Button
+          label={t('practice.setup.start')}
+          isDisabled={status?.blocker !== null}
+          isLoading={startMutation.isPending}
+          onPress={() => startMutation.mutate(setup.roundCount)}
+          className="flex-[3]"
+        />
+      </View>
     </View>
   );
 }

@@ -17,7 +17,7 @@ export function WrongWordsCard({ words }: { words: PracticeWord[] }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const picker = useDisclosure();
-  const addition = useAddWordsToWordbook();
+  const addWordsMutation = useAddWordsToWordbook();
 
   return (
     <Card padding="none" className="px-4 pb-1 pt-4">
@@ -42,7 +42,9 @@ export function WrongWordsCard({ words }: { words: PracticeWord[] }) {
       <WordbookPicker
         {...picker.props}
         title={t('practice.results.saveWrongWords')}
-        onSelect={(target) => addition.mutate({ target, wordIds: words.map(({ id }) => id) })}
+        onSelect={(target) =>
+          addWordsMutation.mutate({ target, wordIds: words.map(({ id }) => id) })
+        }
       />
     </Card>
   );

@@ -5,11 +5,8 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useStartPractice } from '../../hooks/practice/useStartPractice';
-import {
-  isPartialSession,
-  summarizeSession,
-  type SessionDetail,
-} from '../../models/statistics/practice-history';
+import { summarizeAnswers } from '../../models/practice/practice-results';
+import { isPartialSession, type SessionDetail } from '../../models/statistics/practice-history';
 import { StackScreen } from '../layouts/StackScreen';
 import { ScoreSummary } from '../practice/ScoreSummary';
 import { Banner } from '../ui/Banner';
@@ -24,9 +21,13 @@ export function SessionAnswers({ session }: { session: SessionDetail }) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const [isWrongOnly, setIsWrongOnly] = useState(false);
-  const summary = summarizeSession(session);
+  const summary = summarizeAnswers(answers, startedAt);
   const canRetry = summary.wrongWordIds.length > 0;
-  const retry = useStartPractice(() => ({ source: 'words', mode, wordIds: summary.wrongWordIds }));
+  const retryMutation = useStartPractice(() => ({
+    source: 'words',
+    mode,
+    wordIds: summary.wrongWordIds,
+  }));
 
   const header = (
     <>
@@ -50,8 +51,8 @@ export function SessionAnswers({ session }: { session: SessionDetail }) {
   const retryButton = canRetry && (
     <Button
       label={t('practice.results.retry')}
-      isLoading={retry.isPending}
-      onPress={retry.mutate}
+      isLoading={retryMutation.isPending}
+      onPress={retryMutation.mutate}
     />
   );
 

@@ -54,6 +54,14 @@ it('disables Start for a lesson with no word in the library', async () => {
   expect(screen.getByRole('button', { name: '开始练习' })).toBeDisabled();
 });
 
+it('leads to the volume of a lesson that has not been imported', async () => {
+  await filterByLessons(await createDeviceWithManualWords(), 1);
+
+  await pressButton('去导入');
+
+  expect(screen.getByRole('heading', { name: '新版标准日本语 初级上' })).toBeOnTheScreen();
+});
+
 it('remembers the lessons across a restart', async () => {
   const device = await createDeviceWithManualWords();
   await filterByLessons(device, 7, 6);

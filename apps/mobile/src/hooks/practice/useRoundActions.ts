@@ -21,7 +21,7 @@ export function useRoundActions(round: Round) {
   // A ref, because both taps of a double tap can arrive before the next render.
   const isSubmittedRef = useRef(false);
 
-  const recording = useLibraryMutation(
+  const answerMutation = useLibraryMutation(
     (library, answer: PracticeAnswer) => recordAnswer(library, getPracticeRun().session, answer),
     {
       onSuccess(_result, answer) {
@@ -39,7 +39,7 @@ export function useRoundActions(round: Round) {
   function submitAnswer(answer: GradedAnswer) {
     if (isSubmittedRef.current) return;
     isSubmittedRef.current = true;
-    recording.mutate({ ...answer, wordId: round.word.id, at: clock.getTime() });
+    answerMutation.mutate({ ...answer, wordId: round.word.id, at: clock.getTime() });
   }
 
   function showNextRound() {

@@ -22,10 +22,13 @@ export const practice = {
     matchCount: '符合条件的单词 {{count, number}} 个',
     blockers: {
       noWords: '没有符合条件的单词。',
+      lessonsNotImported: '所选课次的单词还没有导入。',
       tooFewWords: '四选一至少需要 4 个单词，现在只有 {{count, number}} 个。',
       tooFewOptions: '这 {{count, number}} 个单词里同义或同音的太多，凑不出四个选项。',
     },
     clearFilters: '清除筛选',
+    importLessons: '去导入',
+    startEachOnce: '每词一遍',
     start: '开始练习',
     emptyTitle: '先记几个单词吧',
     emptyMessage: '有了单词，就能用三种方式练习，\n到期的单词每天会排进复习。',
@@ -40,6 +43,7 @@ export const practice = {
   review: {
     title: '今日复习',
     due: '{{count, number}} 个单词该复习了',
+    dueAndNew: '复习 {{dueCount, number}} 个，再学 {{newCount, number}} 个新词',
     newWordsOnly: '没有到期的，先学 {{count, number}} 个新词',
     nextTomorrow: '都复习完了，下次在明天',
     nextOnDate: '都复习完了，下次在 {{date}}',

@@ -24,10 +24,13 @@ export const practice: Translation<'practice'> = {
     matchCount: '符合條件的單字 {{count, number}} 個',
     blockers: {
       noWords: '沒有符合條件的單字。',
+      lessonsNotImported: '所選課次的單字還沒有匯入。',
       tooFewWords: '四選一至少需要 4 個單字，現在只有 {{count, number}} 個。',
       tooFewOptions: '這 {{count, number}} 個單字裡同義或同音的太多，湊不出四個選項。',
     },
     clearFilters: '清除篩選',
+    importLessons: '去匯入',
+    startEachOnce: '各練一次',
     start: '開始練習',
     emptyTitle: '先記幾個單字吧',
     emptyMessage: '有了單字，就能用三種方式練習，\n到期的單字每天會排進複習。',
@@ -42,6 +45,7 @@ export const practice: Translation<'practice'> = {
   review: {
     title: '今日複習',
     due: '{{count, number}} 個單字該複習了',
+    dueAndNew: '複習 {{dueCount, number}} 個，再學 {{newCount, number}} 個新單字',
     newWordsOnly: '沒有到期的，先學 {{count, number}} 個新單字',
     nextTomorrow: '都複習完了，下次在明天',
     nextOnDate: '都複習完了，下次在 {{date}}',

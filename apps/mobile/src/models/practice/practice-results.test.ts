@@ -1,19 +1,39 @@
-import { formatDuration, summarizeRun } from './practice-results';
+import { formatDuration, summarizeAnswers } from './practice-results';
 
-it('counts every wrong answer and lists each wrong word once', () => {
-  const answers = [
-    { wordId: 'first', isCorrect: false, at: 2000 },
-    { wordId: 'second', isCorrect: true, at: 3000 },
-    { wordId: 'first', isCorrect: false, at: 4000 },
-  ];
+const STARTED_AT = 1000;
 
-  expect(summarizeRun({ session: { startedAt: 1000 }, answers })).toEqual({
+function buildSummary(answers) {
+  const defaultAnswer = { wordId: 'word', isCorrect: false, at: STARTED_AT };
+  return summarizeAnswers(
+    answers.map((answer) => ({ ...defaultAnswer, ...answer })),
+    STARTED_AT,
+  );
+}
+
+it('counts every answer of a repeated word', () => {
+  expect(buildSummary([{}, { isCorrect: true }, {}])).toMatchObject({
     attemptCount: 3,
     correctCount: 1,
     wrongCount: 2,
-    wrongWordIds: ['first'],
-    durationMs: 3000,
   });
+});
+
+it('lists each wrong word once', () => {
+  const answers = [{ wordId: 'first' }, { wordId: 'second', isCorrect: true }, { wordId: 'first' }];
+
+  expect(buildSummary(answers).wrongWordIds).toEqual(['first']);
+});
+
+it('counts the wrong answer of a deleted word without listing the word', () => {
+  expect(buildSummary([{ wordId: null }])).toMatchObject({ wrongCount: 1, wrongWordIds: [] });
+});
+
+it('measures the duration up to the last answer', () => {
+  expect(buildSummary([{ at: 3000 }, { at: 9000 }]).durationMs).toBe(8000);
+});
+
+it('gives a duration of 0 when the clock was set back', () => {
+  expect(buildSummary([{ at: 500 }]).durationMs).toBe(0);
 });
 
 it.each([

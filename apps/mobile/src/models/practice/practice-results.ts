@@ -1,18 +1,24 @@
 import { millisecondsToSeconds } from 'date-fns';
 
-import type { PracticeRun } from './practice-run';
+interface ScoredAnswer {
+  /** Null once the word is deleted. */
+  wordId: string | null;
+  isCorrect: boolean;
+  at: number;
+}
 
-export function summarizeRun({ answers, session }: Pick<PracticeRun, 'answers' | 'session'>) {
+/** The counts include the answers of deleted words; `wrongWordIds` does not. */
+export function summarizeAnswers(answers: ScoredAnswer[], startedAt: number) {
   const wrongAnswers = answers.filter((answer) => !answer.isCorrect);
   return {
     attemptCount: answers.length,
     correctCount: answers.length - wrongAnswers.length,
     wrongCount: wrongAnswers.length,
-    wrongWordIds: [...new Set(wrongAnswers.map((answer) => answer.wordId))],
-    durationMs: Math.max(0, ...answers.map((answer) => answer.at - session.startedAt)),
+    wrongWordIds: [...new Set(wrongAnswers.flatMap((answer) => answer.wordId ?? []))],
+    durationMs: answers.reduce((maximum, { at }) => Math.max(maximum, at - startedAt), 0),
   };
 }
-export type PracticeSummary = ReturnType<typeof summarizeRun>;
+export type PracticeSummary = ReturnType<typeof summarizeAnswers>;
 
 /** Formats 161,000 ms as "2:41". */
 export function formatDuration(durationMs: number): string {

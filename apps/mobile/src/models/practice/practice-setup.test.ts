@@ -1,7 +1,12 @@
 import { EMPTY_FILTERS, parsePracticeSetup } from './practice-setup';
 
 it.each([undefined, null, 'text', []])('returns the defaults for the stored value %j', (value) => {
-  expect(parsePracticeSetup(value)).toEqual({ mode: 'A', roundCount: 20, filters: EMPTY_FILTERS });
+  expect(parsePracticeSetup(value)).toEqual({
+    mode: 'A',
+    choiceMode: 'B_zhToKana',
+    roundCount: 20,
+    filters: EMPTY_FILTERS,
+  });
 });
 
 it.each([

@@ -2,7 +2,7 @@ import { PARTS_OF_SPEECH } from '@wakaba/japanese';
 import { z } from 'zod';
 
 import { STAR_LEVELS } from '../word/word';
-import { PRACTICE_MODES } from './practice-session';
+import { CHOICE_MODES, PRACTICE_MODES } from './practice-session';
 
 export const MIN_ROUND_COUNT = 5;
 export const MAX_ROUND_COUNT = 200;
@@ -28,6 +28,8 @@ export const EMPTY_FILTERS = filtersSchema.parse({});
 
 const setupSchema = z.object({
   mode: z.enum(PRACTICE_MODES).catch('A'),
+  /** The direction that mode B returns to after another mode was selected. */
+  choiceMode: z.enum(CHOICE_MODES).catch('B_zhToKana'),
   roundCount: roundCountSchema.catch(DEFAULT_ROUND_COUNT),
   filters: filtersSchema.catch(EMPTY_FILTERS),
 });

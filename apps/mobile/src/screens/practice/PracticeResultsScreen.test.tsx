@@ -46,3 +46,12 @@ it('saves the wrong words to a new wordbook', async () => {
 
   expect(await screen.findByText('已将 1 个单词加入「错词」')).toBeOnTheScreen();
 });
+
+it('says that every answer was correct', async () => {
+  await openPracticeSession({ mode: 'B_zhToKana' });
+  await pressButton(getPromptWord().kana);
+
+  await exitPractice();
+
+  expect(screen.getByText('全部答对')).toBeOnTheScreen();
+});

@@ -9,22 +9,24 @@ import { WrongWordsCard } from '../../components/practice/WrongWordsCard';
 import { Banner } from '../../components/ui/Banner';
 import { Button } from '../../components/ui/Button';
 import { Card } from '../../components/ui/Card';
+import { RowLabel } from '../../components/ui/ListRow';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { useWordsByIds } from '../../hooks/practice/usePracticeQueries';
 import { useStartPractice } from '../../hooks/practice/useStartPractice';
 import type { StackScreenProps } from '../../models/navigation';
-import { summarizeRun } from '../../models/practice/practice-results';
+import { summarizeAnswers } from '../../models/practice/practice-results';
 import { getPracticeRun } from '../../stores/practice-store';
 
 export function PracticeResultsScreen({ navigation }: StackScreenProps<'PracticeResults'>) {
   const { t } = useTranslation();
   // A snapshot, because a retry replaces the stored run while this screen is still fading out.
   const [run] = useState(getPracticeRun);
-  const summary = summarizeRun(run);
+  const summary = summarizeAnswers(run.answers, run.session.startedAt);
+  const isPerfect = summary.attemptCount > 0 && summary.wrongCount === 0;
   const wrongWordsQuery = useWordsByIds(summary.wrongWordIds);
   const wrongWords = wrongWordsQuery.data ?? [];
   const hasWrongWords = wrongWords.length > 0;
-  const retry = useStartPractice(
+  const retryMutation = useStartPractice(
     () => ({
       source: 'words',
       mode: run.session.mode,
@@ -39,8 +41,8 @@ export function PracticeResultsScreen({ navigation }: StackScreenProps<'Practice
       {hasWrongWords && (
         <Button
           label={t('practice.results.retry')}
-          isLoading={retry.isPending}
-          onPress={retry.mutate}
+          isLoading={retryMutation.isPending}
+          onPress={retryMutation.mutate}
         />
       )}
       <Button
@@ -60,6 +62,16 @@ export function PracticeResultsScreen({ navigation }: StackScreenProps<'Practice
       <PracticeBody footer={footer}>
         {run.status === 'outOfWords' && <Banner message={t('practice.results.outOfWords')} />}
         <ScoreSummary summary={summary} />
+        {isPerfect && (
+          <Card>
+            <RowLabel
+              icon="trophy"
+              accent="amber"
+              label={t('practice.results.perfectTitle')}
+              description={t('practice.results.perfectMessage')}
+            />
+          </Card>
+        )}
         {hasWrongWords && <WrongWordsCard words={wrongWords} />}
         {wrongWordsQuery.isError && (
           <Card>

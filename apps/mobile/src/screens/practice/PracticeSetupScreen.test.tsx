@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { addDays } from 'date-fns';
+import { addDays, endOfDay } from 'date-fns';
 
-import { insertWord, TEST_TIME } from '../../../testing/factories';
+import { insertWord, TEST_TIME, TEST_WORDS } from '../../../testing/factories';
 import { openPracticeSetup } from '../../../testing/practice-screens';
 import { pressButton, pressControl, renderWithProviders, typeText } from '../../../testing/render';
 import { createWordbook, deleteWordbook } from '../../services/wordbook/wordbooks';
@@ -36,6 +36,24 @@ it('remembers the mode and round count across a restart', async () => {
 
   expect(screen.getByRole('radio', { name: '看中写日' })).toBeChecked();
   expect(screen.getByRole('button', { name: '输入题数' })).toHaveTextContent('25');
+});
+
+it('keeps the direction of mode B while another mode is selected', async () => {
+  await openPracticeSetup({ mode: 'B_zhToKana' });
+  await pressControl('radio', '假名 → 中文');
+
+  await pressControl('radio', '看中写日');
+  await pressControl('radio', '四选一');
+
+  expect(screen.getByRole('radio', { name: '假名 → 中文' })).toBeChecked();
+});
+
+it('starts one round per matching word, whatever the round count', async () => {
+  await openPracticeSetup({ roundCount: 20 });
+
+  await pressButton('每词一遍');
+
+  expect(screen.getByText('1/5')).toBeOnTheScreen();
 });
 
 it('refuses a typed round count above 200', async () => {
@@ -97,4 +115,25 @@ it.each([
   await openPracticeSetup({ words: [{ attemptCount: 1, dueAt }] });
 
   expect(await screen.findByText(expected)).toBeOnTheScreen();
+});
+
+it("says how many new words fill the spare rounds of today's review", async () => {
+  await openPracticeSetup({
+    words: [{ attemptCount: 1, dueAt: TEST_TIME }, ...TEST_WORDS],
+    roundCount: 5,
+  });
+
+  expect(await screen.findByText('复习 1 个，再学 4 个新词')).toBeOnTheScreen();
+});
+
+it("offers the next day's review when midnight passes with the screen open", async () => {
+  const midnight = endOfDay(TEST_TIME).getTime() + 1;
+  const device = await openPracticeSetup({ words: [{ attemptCount: 1, dueAt: midnight }] });
+  device.services.clock.setTime(midnight - 100);
+  await renderWithProviders(device, 'PracticeSetup');
+  await screen.findByText('都复习完了，下次在明天');
+
+  device.services.clock.setTime(midnight);
+
+  expect(await screen.findByText('1 个单词该复习了')).toBeOnTheScreen();
 });

@@ -1,9 +1,10 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { addDays, subDays, subMinutes } from 'date-fns';
 
 import { insertWords, TEST_TIME, TEST_WORDS } from '../../../testing/factories';
 import { buildAnswers, insertSession } from '../../../testing/practice-history';
 import { exitPractice, openPracticeSetup } from '../../../testing/practice-screens';
+import { enterForeground } from '../../../testing/reminder-screens';
 import {
   createTestDevice,
   flushUpdates,
@@ -57,11 +58,10 @@ it('shows the streak, and the accuracy and answer count of the last seven days',
 });
 
 it('moves every date on when the app returns on a later day', async () => {
-  const { services } = await openStatistics([buildSession(0)]);
+  const device = await openStatistics([buildSession(0)]);
 
-  services.clock.setTime(addDays(TEST_TIME, 2));
-  act(() => services.system.enterForeground());
-  await flushUpdates();
+  device.services.clock.setTime(addDays(TEST_TIME, 2));
+  await enterForeground(device);
 
   expect(screen.getByLabelText('连续练习 0 天')).toBeOnTheScreen();
   expect(listLabels('chart-day').slice(-2)).toEqual(['昨天，没有练习', '今天，没有练习']);

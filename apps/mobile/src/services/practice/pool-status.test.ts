@@ -74,3 +74,16 @@ it.each([
 
   expect((await getPoolStatus(library, EMPTY_FILTERS, mode)).blocker).toBe(expected);
 });
+
+it.each([
+  ['biaori-elementary-1/1', 'lessonsNotImported'],
+  ['biaori-elementary-1/7', 'noWords'],
+])(
+  'with only 食べる of lesson 7, an empty pool of %s has the blocker %s',
+  async (lessonId, expected) => {
+    await insertWord(library, { kana: 'たべる', kanji: '食べる', stars: 3 });
+    const filters = { ...EMPTY_FILTERS, lessonIds: [lessonId], stars: [5] };
+
+    expect((await getPoolStatus(library, filters, 'A')).blocker).toBe(expected);
+  },
+);

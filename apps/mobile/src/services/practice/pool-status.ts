@@ -4,16 +4,30 @@ import {
   type ChoiceMode,
   type PracticeMode,
 } from '../../models/practice/practice-session';
-import type { PracticeFilters } from '../../models/practice/practice-setup';
+import { EMPTY_FILTERS, type PracticeFilters } from '../../models/practice/practice-setup';
 import type { Library } from '../library';
 import { PRACTICE_WORD_COLUMNS, selectPool } from './practice-words';
 
 const SAMPLE_SIZE = 30;
 
+/** Why practice cannot start. */
+export type PoolBlocker = 'noWords' | 'lessonsNotImported' | 'tooFewWords' | 'tooFewOptions';
+
 interface PoolStatus {
   matchCount: number;
-  /** Why practice cannot start, or null when it can. */
-  blocker: 'noWords' | 'tooFewWords' | 'tooFewOptions' | null;
+  blocker: PoolBlocker | null;
+}
+
+async function countMatches({ database }: Library, filters: PracticeFilters): Promise<number> {
+  const { matchCount } = await selectPool(database, filters)
+    .select(({ fn }) => fn.countAll<number>().as('matchCount'))
+    .executeTakeFirstOrThrow();
+  return matchCount;
+}
+
+async function areLessonsMissing(library: Library, lessonIds: string[]): Promise<boolean> {
+  if (lessonIds.length === 0) return false;
+  return (await countMatches(library, { ...EMPTY_FILTERS, lessonIds })) === 0;
 }
 
 /** Reads the whole pool only when its first 30 words cannot supply one another's distractors. */
@@ -32,11 +46,11 @@ export async function getPoolStatus(
   filters: PracticeFilters,
   mode: PracticeMode,
 ): Promise<PoolStatus> {
-  const { matchCount } = await selectPool(library.database, filters)
-    .select(({ fn }) => fn.countAll<number>().as('matchCount'))
-    .executeTakeFirstOrThrow();
-
-  if (matchCount === 0) return { matchCount, blocker: 'noWords' };
+  const matchCount = await countMatches(library, filters);
+  if (matchCount === 0) {
+    const needsImport = await areLessonsMissing(library, filters.lessonIds);
+    return { matchCount, blocker: needsImport ? 'lessonsNotImported' : 'noWords' };
+  }
   if (!isChoiceMode(mode)) return { matchCount, blocker: null };
   if (matchCount < OPTION_COUNT) return { matchCount, blocker: 'tooFewWords' };
   const canStart = await hasEnoughOptions(library, filters, mode);

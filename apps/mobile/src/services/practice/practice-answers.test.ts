@@ -55,8 +55,9 @@ it('stores an answer to a deleted word with a null wordId', async () => {
 
 it('counts the answers since local midnight', async () => {
   const midnight = startOfDay(TEST_TIME).getTime();
-  for (const at of [midnight - 1, midnight])
+  for (const at of [midnight - 1, midnight]) {
     await recordAnswer(library, SESSION, { ...ANSWER, at });
+  }
 
   expect(await countTodayAnswers(library)).toBe(1);
 });

@@ -41,9 +41,9 @@ export async function findSessionDetail(
   const words = await listWordsByIds(library, wordIds);
   const wordsById = new Map<string | null, PracticeWord>(words.map((word) => [word.id, word]));
 
-  const answers = rows.map(({ wordId, correct, ...answer }) => ({
+  const answers = rows.map(({ correct, ...answer }) => ({
     ...answer,
-    word: wordsById.get(wordId) ?? null,
+    word: wordsById.get(answer.wordId) ?? null,
     isCorrect: correct === 1,
   }));
   return { ...session, answers };
