@@ -4,7 +4,7 @@ import {
   BottomSheetScrollView,
   type BottomSheetBackdropProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -22,11 +22,6 @@ const MAX_HEIGHT_RATIO = 0.86;
 const ANIMATION = { duration: 220 };
 
 function Backdrop(backdropProps: BottomSheetBackdropProps) {
-  useEffect(() => {
-    changeVisibleSheetCount(1);
-    return () => changeVisibleSheetCount(-1);
-  }, []);
-
   return (
     <BottomSheetBackdrop
       {...backdropProps}
@@ -69,6 +64,7 @@ export function Sheet({
   const modalRef = useRef<BottomSheetModal>(null);
   // Calling `dismiss` on a modal that has already dismissed itself blocks its next `present`.
   const isPresentedRef = useRef(false);
+  const [isExpanded, setIsExpanded] = useState(false);
 
   useBackButton(isOpen, onClose);
   useAnnouncement(isOpen ? title : null);
@@ -83,6 +79,12 @@ export function Sheet({
       modalRef.current?.dismiss();
     }
   }, [isOpen]);
+
+  useEffect(() => {
+    if (!isOpen || !isExpanded) return;
+    changeVisibleSheetCount(1);
+    return () => changeVisibleSheetCount(-1);
+  }, [isOpen, isExpanded]);
 
   function handleDismiss() {
     if (!isPresentedRef.current) return;
@@ -102,6 +104,7 @@ export function Sheet({
       handleComponent={Handle}
       backgroundComponent={null}
       style={{ backgroundColor: colors.surface, borderTopLeftRadius: 28, borderTopRightRadius: 28 }}
+      onChange={(snapIndex) => setIsExpanded(snapIndex >= 0)}
       onDismiss={handleDismiss}
     >
       <BottomSheetScrollView
