@@ -1,5 +1,7 @@
 import { isKanaText, normalizeSearchText } from '@wakaba/japanese';
 
+import { MAX_COLUMN_COUNT } from './csv-file';
+
 /** `word` is the word as written, with an optional reading: 宿題（しゅくだい）. */
 export const CSV_FIELDS = ['word', 'kana', 'kanji', 'meaning', 'pos', 'stars', 'note'] as const;
 export type CsvField = (typeof CSV_FIELDS)[number];
@@ -48,7 +50,7 @@ export function mapHeaders(headers: readonly string[]): ColumnMapping {
 
 /** A header names at least two fields. So can a word, but its row starts with its reading. */
 export function isHeaderRow(cells: readonly string[]): boolean {
-  const mapping = mapHeaders(cells);
+  const mapping = mapHeaders(cells.slice(0, MAX_COLUMN_COUNT));
   if (isKanaText(cells[0] ?? '')) return mapping[0] === 'kana' && mapping.includes('meaning');
   return mapping.filter(Boolean).length >= 2;
 }

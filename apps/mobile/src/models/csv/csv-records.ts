@@ -17,6 +17,15 @@ const COMMENT_LINE = /\n(?:sep=.(?=\n)|#(?!html:|columns:|\d* *[,;\t]|N\/A|[A-Z/
 const PADDING = '[ \u00a0\u3000]*';
 
 /**
+ * Excel can append a million rows of only delimiters, which take Hermes seconds to parse. The
+ * lookbehind limits the search to one attempt per run of delimiters, which keeps it linear.
+ */
+function removeTrailingBlankRows(text: string, delimiter: string): string {
+  const blankRows = new RegExp(`(?<![\n${delimiter}])([${delimiter}]*\n)[\n${delimiter}]*$`);
+  return text.replace(blankRows, '$1');
+}
+
+/**
  * Blanks comment lines, removes the padding around quoted cells, and marks every opening quote
  * that does not close at the end of a cell. papaparse would merge the rows after such a quote.
  */
@@ -47,7 +56,7 @@ function trimCell(cell: string): string {
 export function readCsvRecords(text: string, delimiter: string, maxCount: number): CsvRecord[] {
   const records: CsvRecord[] = [];
   let rowNumber = 0;
-  Papa.parse<string[]>(prepareText(text, delimiter), {
+  Papa.parse<string[]>(prepareText(removeTrailingBlankRows(text, delimiter), delimiter), {
     delimiter,
     newline: '\n',
     step({ data }, parser) {

@@ -88,6 +88,10 @@ describe('limits', () => {
   it('accepts any number of empty columns', () => {
     expect(parseWordCsv(`みず,水,水${','.repeat(16_000)}`).words).toEqual([WATER]);
   });
+
+  it('accepts a sheet that ends with a million blank rows', () => {
+    expect(parseWordCsv(`みず,水,水\r\n${',,\r\n'.repeat(1_000_000)}`).words).toEqual([WATER]);
+  });
 });
 
 describe('quotes and delimiters inside cells', () => {
