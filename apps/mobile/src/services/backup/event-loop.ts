@@ -1,4 +1,4 @@
-/** Lets React render and touches through between the slices of a long computation. */
+/** Lets React render and handle touches between the slices of a long computation. */
 export function yieldToEventLoop(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve));
 }
