@@ -1,8 +1,8 @@
-import { mkdir } from 'node:fs/promises';
 import { accountRoutes } from './auth/account-routes';
 import { createMailer } from './auth/mail';
 import { signInRoutes } from './auth/sign-in-routes';
 import { scheduleFileCleanup } from './backups/cleanup';
+import { prepareDirectory } from './backups/files';
 import { backupRoutes } from './backups/routes';
 import { connectDatabase } from './database/connection';
 import { migrateDatabase } from './database/migrate';
@@ -14,7 +14,7 @@ import { registerErrorHandlers } from './http/error-handlers';
 import { healthRoutes } from './http/health';
 import { createRateLimiters } from './http/rate-limits';
 
-export type ApiOptions = {
+type ApiOptions = {
   databaseUrl: string;
   smtpUrl: string;
   mailFrom: string;
@@ -28,11 +28,11 @@ export async function registerApi(app: App, options: ApiOptions): Promise<void> 
   const { database, pool } = connectDatabase(options.databaseUrl);
   app.addHook('onClose', () => database.destroy());
 
+  await prepareDirectory(options.backupDirectory);
   await migrateDatabase(database);
   if (await loadBuiltInEntries(database, options.builtInEntries)) {
     app.log.info({ entryCount: options.builtInEntries.length }, 'Loaded the built-in dictionary');
   }
-  await mkdir(options.backupDirectory, { recursive: true, mode: 0o700 });
 
   const storage = { database, directory: options.backupDirectory };
   const limiters = createRateLimiters(pool);

@@ -27,6 +27,7 @@ it.each(Object.keys(REQUIRED_VARIABLES))('requires %s', (name) => {
 it.each([
   ['DATABASE_URL', 'mysql://localhost/wakaba'],
   ['SMTP_URL', 'smtp.example.com'],
+  ['BACKUP_DIRECTORY', 'backups'],
   ['PORT', '70000'],
   ['TRUST_PROXY', 'true'],
 ])('rejects %s=%s', (name, value) => {

@@ -1,3 +1,4 @@
+import { isAbsolute } from 'node:path';
 import { z } from 'zod';
 
 export const databaseEnvironmentSchema = z.object({
@@ -7,7 +8,7 @@ export const databaseEnvironmentSchema = z.object({
 export const serverEnvironmentSchema = databaseEnvironmentSchema.extend({
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
-  BACKUP_DIRECTORY: z.string(),
+  BACKUP_DIRECTORY: z.string().refine(isAbsolute, 'Expected an absolute path'),
   HOST: z.string().default('127.0.0.1'),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   TRUST_PROXY: z

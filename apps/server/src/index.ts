@@ -1,5 +1,5 @@
-export { registerApi, type ApiOptions } from './api';
-export { connectDatabase, isDatabaseReachable, type Database } from './database/connection';
+export { registerApi } from './api';
+export { connectDatabase } from './database/connection';
 export { readBuiltInEntries } from './dictionary/built-in';
 export { importEntries } from './dictionary/import';
 export type { Entry } from './dictionary/entry';

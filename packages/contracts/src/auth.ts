@@ -17,6 +17,5 @@ export const verifyCodeBodySchema = z.object({ email: emailSchema, code: signInC
 /** `token` is sent as `Authorization: Bearer <token>`. */
 export const verifyCodeResponseSchema = z.object({ token: z.string().min(1) });
 
-export type RequestCodeBody = z.infer<typeof requestCodeBodySchema>;
 export type VerifyCodeBody = z.infer<typeof verifyCodeBodySchema>;
 export type VerifyCodeResponse = z.infer<typeof verifyCodeResponseSchema>;

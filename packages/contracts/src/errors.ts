@@ -16,6 +16,8 @@ const apiErrorCodeSchema = z.enum([
   'internal_error',
   'mail_unavailable',
   'database_unavailable',
+  // The server cannot read or write its backup files.
+  'storage_unavailable',
 ]);
 
 /** The body of every response with a status of 400 or above. */

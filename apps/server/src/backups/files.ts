@@ -1,4 +1,4 @@
-import { open, rm } from 'node:fs/promises';
+import { access, constants, mkdir, open, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { ExpressionBuilder } from 'kysely';
 import type { Database } from '../database/connection';
@@ -13,6 +13,16 @@ function isUnreferenced({ not, exists, selectFrom }: ExpressionBuilder<Tables, '
   return not(
     exists(selectFrom('backups').select('fileId').whereRef('fileId', '=', 'backupFiles.id')),
   );
+}
+
+/** Creates `directory` if it is missing, and throws unless the server can write to it. */
+export async function prepareDirectory(directory: string): Promise<void> {
+  try {
+    await mkdir(directory, { recursive: true, mode: 0o700 });
+    await access(directory, constants.R_OK | constants.W_OK);
+  } catch (error) {
+    throw new Error(`Cannot write to BACKUP_DIRECTORY ${directory}`, { cause: error });
+  }
 }
 
 export function getFilePath({ directory }: BackupStorage, fileId: string): string {

@@ -14,6 +14,7 @@ const STATUS_CODES: Record<ApiErrorCode, number> = {
   internal_error: 500,
   mail_unavailable: 502,
   database_unavailable: 503,
+  storage_unavailable: 503,
 };
 
 /** Spread into the `response` schemas of every route. */

@@ -1,9 +1,11 @@
+import { rename } from 'node:fs/promises';
 import { afterEach, beforeEach, describe, expect, it } from 'vitest';
 import { executeAdminStatement } from '../../../../dev/server/storage';
-import { requestCode } from '../../testing/client';
+import { requestCode, signIn } from '../../testing/client';
 import { setUpTestServer } from '../../testing/test-server';
 
-const { app, buildApp, databaseName, databaseUrl } = await setUpTestServer();
+const server = await setUpTestServer();
+const { app, buildApp, databaseName, databaseUrl, backupDirectory } = server;
 
 async function setDatabaseAvailable(isAvailable: boolean): Promise<void> {
   await executeAdminStatement(
@@ -46,6 +48,26 @@ it('keeps the cause of an unexpected error out of the response', async () => {
 
   expect(response.statusCode).toBe(500);
   expect(response.body).not.toContain('internal detail');
+});
+
+describe('while the backup directory is unavailable', () => {
+  beforeEach(() => rename(backupDirectory, `${backupDirectory}-moved`));
+  afterEach(() => rename(`${backupDirectory}-moved`, backupDirectory));
+
+  it('answers an upload with 503', async () => {
+    const response = await (await signIn(server)).uploadBackup();
+
+    expect(response.statusCode).toBe(503);
+    expect(response.json()).toMatchObject({ code: 'storage_unavailable' });
+  });
+
+  it('does not list the failed upload', async () => {
+    const client = await signIn(server);
+
+    await client.uploadBackup();
+
+    expect(await client.listBackups()).toEqual([]);
+  });
 });
 
 describe('while the database is unavailable', () => {

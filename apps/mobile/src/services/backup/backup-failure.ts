@@ -17,6 +17,7 @@ const REFUSAL_KINDS = {
   internal_error: 'server',
   mail_unavailable: 'mailUnavailable',
   database_unavailable: 'server',
+  storage_unavailable: 'server',
 } as const satisfies Record<ApiErrorCode, string>;
 
 interface BackupFailure {
