@@ -13,6 +13,7 @@ export const SCENARIOS = [
   'fullVersion',
   'purchaseCancelled',
   'purchasePending',
+  'purchaseRefunded',
   'storeUnreachable',
   'storeUnavailable',
   'memoryBackup',

@@ -10,6 +10,11 @@ interface FakeBilling extends Billing {
   hasRestorablePurchase: boolean;
 }
 
+function getInitialOwnership(scenarios: Scenarios): Ownership {
+  if (scenarios.has('purchaseRefunded')) return 'revoked';
+  return scenarios.has('fullVersion') ? 'owned' : 'notFound';
+}
+
 export function createFakeBilling(scenarios: Scenarios): FakeBilling {
   const isOwned = scenarios.has('fullVersion');
 
@@ -18,7 +23,7 @@ export function createFakeBilling(scenarios: Scenarios): FakeBilling {
   }
 
   const billing: FakeBilling = {
-    ownership: isOwned ? 'owned' : 'notFound',
+    ownership: getInitialOwnership(scenarios),
     // `fullVersion,offline` needs one answer from the store, in order to cache the entitlement.
     isReachable: !scenarios.has('storeUnreachable') && (isOwned || !scenarios.has('offline')),
     hasRestorablePurchase: false,

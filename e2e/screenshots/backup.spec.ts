@@ -57,6 +57,13 @@ defineTour('build without a store', async ({ page, text, saveScreenshot }) => {
   await saveScreenshot('purchase-store-unavailable');
 });
 
+defineTour('refund', async ({ page, text, saveScreenshot }) => {
+  await signIn(page, text, '');
+  await page.getByText(text.backup.list.title).waitFor();
+  await openBackup(page, text, 'purchaseRefunded');
+  await saveScreenshot('purchase-refunded');
+});
+
 defineTour('backups', async ({ page, text, saveScreenshot }) => {
   await signIn(page, text, '');
   await saveScreenshot('backup');

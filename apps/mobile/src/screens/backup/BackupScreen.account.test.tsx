@@ -78,6 +78,42 @@ it('stays signed in when the account deletion fails', async () => {
   expect(screen.getByText(TEST_LOGIN.email)).toBeOnTheScreen();
 });
 
+describe('after a refund', () => {
+  async function openAfterRefund() {
+    const device = await openBackups();
+    device.services.billing.ownership = 'revoked';
+    await renderWithProviders(device, 'Backup');
+    await screen.findByRole('button', { name: '恢复购买' });
+    return device.services;
+  }
+
+  it('signs out', async () => {
+    const { secureStorage } = await openAfterRefund();
+
+    await signOut();
+
+    expect(await secureStorage.getItem(TOKEN_KEY)).toBeNull();
+    expect(screen.queryByRole('button', { name: '账号' })).not.toBeOnTheScreen();
+  });
+
+  it('deletes the account with its backups', async () => {
+    const { backupClient } = await openAfterRefund();
+
+    await deleteAccount();
+
+    expect(backupClient.backups).toEqual([]);
+  });
+
+  it('explains a failed account deletion', async () => {
+    const { backupClient } = await openAfterRefund();
+    backupClient.failure = { kind: 'unreachable' };
+
+    await deleteAccount();
+
+    expect(await screen.findByText(/连接不上服务器/)).toBeOnTheScreen();
+  });
+});
+
 it.each([
   ['an upload', () => pressButton('立即备份')],
   ['a download', restoreSeededBackup],

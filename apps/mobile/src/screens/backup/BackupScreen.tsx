@@ -4,9 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { BackupOverview } from '../../components/backup/BackupOverview';
 import { CodeStep } from '../../components/backup/CodeStep';
 import { EmailStep } from '../../components/backup/EmailStep';
+import { PurchaseStep } from '../../components/backup/PurchaseStep';
 import { StackScreen } from '../../components/layouts/StackScreen';
-import { FullVersionIntro } from '../../components/purchase/FullVersionIntro';
-import { PurchaseActions } from '../../components/purchase/PurchaseActions';
 import { QueryFallback } from '../../components/ui/QueryFallback';
 import { useAccountEmail } from '../../hooks/backup/useAccount';
 import { useEntitlement } from '../../hooks/purchase/useEntitlement';
@@ -32,13 +31,8 @@ export function BackupScreen() {
       </StackScreen>
     );
   }
-  if (!entitlement.data?.fullVersion) {
-    return (
-      <StackScreen title={t('backup.title')} footer={<PurchaseActions product={product} />}>
-        <FullVersionIntro />
-      </StackScreen>
-    );
-  }
+  if (!entitlement.data?.fullVersion)
+    return <PurchaseStep product={product} email={account.data} />;
   if (account.data !== null) return <BackupOverview email={account.data} />;
   return signInStep === 'email' ? <EmailStep /> : <CodeStep />;
 }
