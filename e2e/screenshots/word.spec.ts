@@ -23,6 +23,8 @@ defineTour('word list', async ({ page, text, saveScreenshot }) => {
   await pressButton(page, text.common.done);
   await pressControl(page, 'checkbox', text.word.list.hideMeanings);
   await saveScreenshot('word-list-hidden-meanings');
+  await page.getByRole('searchbox').fill('る');
+  await saveScreenshot('word-list-search');
   await page.getByRole('searchbox').fill('さくら');
   await saveScreenshot('word-list-no-match');
 });
@@ -50,6 +52,7 @@ defineTour('word form', async ({ page, text, saveScreenshot }) => {
   await pressButton(page, text.word.fields.pos);
   await saveScreenshot('word-form-part-of-speech');
   await pressControl(page, 'radio', text.word.posFullNames.verb2);
+  await page.getByRole('checkbox').last().click();
   await pressButton(page, text.common.save);
   await saveScreenshot('word-form-duplicate');
 });

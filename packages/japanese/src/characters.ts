@@ -1,5 +1,5 @@
 // Bodies of regular expression character classes.
-export const KANA_CLASS = 'ぁ-ゖァ-ヺｦ-ｯｱ-ﾝ';
+const KANA_CLASS = 'ぁ-ゖァ-ヺｦ-ｯｱ-ﾝ';
 export const KANJI_CLASS = '々\\u3400-\\u4dbf\\u4e00-\\u9fff\\uf900-\\ufaff';
 /** Spaces and punctuation after width normalization, except "/", which separates alternatives. */
 export const PUNCTUATION_CLASS = '\\s!-.:-@\\[-`{-~·\\u2010-\\u2027、。〈-】〔〕・';

@@ -2,7 +2,7 @@ import { PUNCTUATION_CLASS } from './characters';
 import type { Spelling } from './headword';
 import { foldKanaScript, normalizeAsciiWidth } from './normalization';
 
-export type FuriganaSegment = { text: string; reading: string | null };
+type FuriganaSegment = { text: string; reading: string | null };
 
 /** Characters that appear in the reading as written. The ヶ of 一ヶ月 does not. */
 const LITERAL_CLASS = `ぁ-ゔァ-ヴー〜～！？（）［］／/${PUNCTUATION_CLASS}`;

@@ -1,10 +1,9 @@
 export { getPrimaryAnswer, listAcceptedAnswers, normalizeAnswer } from './answers';
 export { containsKanji, isKanaText } from './characters';
 export { conjugateWord, type Conjugation } from './conjugation';
-export { listDictionaryForms, type DictionaryForm } from './deinflection';
+export { listDictionaryForms } from './deinflection';
 export { buildDuplicateKey } from './duplicate-key';
-export type { ConjugationForm } from './endings';
-export { alignFurigana, type FuriganaSegment } from './furigana';
+export { alignFurigana } from './furigana';
 export { PARTS_OF_SPEECH, type Headword, type PartOfSpeech, type Spelling } from './headword';
 export { formatRomaji } from './hepburn';
 export { splitMeaning } from './meaning';
@@ -15,8 +14,8 @@ export {
   isRomaji,
   listRomajiReadings,
 } from './romaji-input';
-export { buildQueryRomajiKey, buildRomajiKey } from './romaji-key';
-export { buildSearchPatterns, buildSearchText, type SearchPatterns } from './search';
+export { buildRomajiKey } from './romaji-key';
+export { buildSearchPatterns, buildSearchText } from './search';
 export { findWordInSentence, type TextRange } from './sentence-match';
 export { buildSortKey } from './sort-key';
 export { getSpokenText } from './spoken-text';

@@ -3,7 +3,7 @@ import type { Headword, PartOfSpeech, Spelling } from './headword';
 import { getPrimaryVariant } from './notation';
 import { findParadigm, getParadigms } from './paradigms';
 
-export type Lemma = Spelling & { isFromMasuForm: boolean };
+type Lemma = Spelling & { isFromMasuForm: boolean };
 
 /** Returns null when `text` is not a ます form of class `pos`: はげます has no godan stem. */
 function convertMasuForm(text: string, pos: PartOfSpeech): string | null {

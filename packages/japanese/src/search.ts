@@ -9,7 +9,7 @@ import { convertRomajiToHiragana, isRomaji } from './romaji-input';
 import { buildQueryRomajiKey, buildRomajiKey } from './romaji-key';
 import { listDistinctTexts } from './strings';
 
-export type SearchPatterns = {
+type SearchPatterns = {
   /** A word is an exact match when its search text contains any of these. */
   exact: string[];
   /** A word matches when its search text contains any of these. Every exact match does. */

@@ -15,8 +15,9 @@ function listPhraseLemmas(text: string): DictionaryForm[] {
   if (/(ます|ません|ました|ない|いです|[てで]いる)$/.test(text)) {
     lemmas.push(...listDictionaryForms(text).filter(({ pos }) => pos !== 'na-adj'));
   }
-  if (/.(だ|です)$/.test(text))
+  if (/.(だ|です)$/.test(text)) {
     lemmas.push({ text: text.replace(/(だ|です)$/, ''), pos: 'na-adj' });
+  }
   return lemmas;
 }
 
@@ -43,10 +44,12 @@ export function listSurfaceForms(text: string, pos: PartOfSpeech): SurfaceForm[]
   const lemmas = pos === 'expression' ? listPhraseLemmas(text) : listWordLemmas(text, pos);
   const forms = [{ text, isBareStem: false }, ...lemmas.flatMap(inflectLemma)];
   // The noun of 勉強する also stands alone: 勉強をする.
-  if (pos === 'verb3' && /.する$/.test(text))
+  if (pos === 'verb3' && /.する$/.test(text)) {
     forms.push({ text: text.slice(0, -2), isBareStem: true });
+  }
   // The ない of a pattern (あまり～ない) stands for any negative.
-  if (text === 'ない')
+  if (text === 'ない') {
     forms.push({ text: pos === 'i-adj' ? 'ありません' : 'ません', isBareStem: false });
+  }
   return forms;
 }

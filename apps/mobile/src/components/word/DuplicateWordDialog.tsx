@@ -14,6 +14,8 @@ interface DuplicateWordDialogProps {
   duplicate: Word | null;
   confirmLabel: string;
   onConfirm: () => void;
+  /** Adds the existing word to the wordbooks chosen in the form. */
+  onLink?: () => void;
   onClose: () => void;
 }
 
@@ -21,15 +23,19 @@ export function DuplicateWordDialog({
   duplicate,
   confirmLabel,
   onConfirm,
+  onLink,
   onClose,
 }: DuplicateWordDialogProps) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   if (!duplicate) return null;
 
-  function openWord(wordId: string) {
+  const openWord = () =>
+    navigation.dispatch(StackActions.push('WordDetail', { wordId: duplicate.id }));
+
+  function runAction(action: () => void) {
     onClose();
-    navigation.dispatch(StackActions.push('WordDetail', { wordId }));
+    action();
   }
 
   return (
@@ -39,8 +45,13 @@ export function DuplicateWordDialog({
         <StarIndicator stars={duplicate.stars} />
       </View>
       <View className="gap-2">
-        <Button label={t('word.duplicate.open')} onPress={() => openWord(duplicate.id)} />
-        <Button variant="secondary" label={confirmLabel} onPress={onConfirm} />
+        {onLink && <Button label={t('word.duplicate.link')} onPress={() => runAction(onLink)} />}
+        <Button
+          variant={onLink ? 'secondary' : 'primary'}
+          label={t('word.duplicate.open')}
+          onPress={() => runAction(openWord)}
+        />
+        <Button variant="secondary" label={confirmLabel} onPress={() => runAction(onConfirm)} />
         <TextButton color="muted" label={t('common.cancel')} onPress={onClose} />
       </View>
     </Dialog>

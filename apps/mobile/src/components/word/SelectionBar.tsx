@@ -31,7 +31,8 @@ export function SelectionBar({ wordIds, wordbookId, onDone }: SelectionBarProps)
   const movePicker = useDisclosure();
   const moreSheet = useDisclosure();
   const starsSheet = useDisclosure();
-  const isEmpty = wordIds.length === 0;
+  const isPending = addition.isPending || move.isPending || removal.isPending;
+  const isDisabled = wordIds.length === 0 || isPending;
 
   const moreActions: SheetAction[] = [
     {
@@ -66,19 +67,20 @@ export function SelectionBar({ wordIds, wordbookId, onDone }: SelectionBarProps)
           variant="dangerOutline"
           icon="trash-outline"
           label={t('common.delete')}
-          isDisabled={isEmpty}
+          isDisabled={isDisabled}
           onPress={() => deleteSelection(wordIds, onDone)}
         />
         <Button
           label={t('wordbook.links.add')}
-          isDisabled={isEmpty}
+          isDisabled={isDisabled}
+          isLoading={isPending}
           onPress={addPicker.open}
           className="flex-1"
         />
         <Button
           variant="secondary"
           label={t('common.more')}
-          isDisabled={isEmpty}
+          isDisabled={isDisabled}
           onPress={moreSheet.open}
         />
       </View>

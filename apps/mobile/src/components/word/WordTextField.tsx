@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -19,8 +18,6 @@ export function WordTextField({ form, name, nextName, error, ...fieldProps }: Wo
     field: { ref, value, onChange, onBlur },
     fieldState,
   } = useController({ control: form.control, name });
-  // A `defaultValue` that followed `value` would be written back to the native field while typing.
-  const [initialText] = useState(value);
   const validationError =
     fieldState.error && t(`word.errors.${wordErrorSchema.parse(fieldState.error.message)}`);
 
@@ -31,7 +28,7 @@ export function WordTextField({ form, name, nextName, error, ...fieldProps }: Wo
       autoFocus={form.autoFocusName === name}
       label={t(`word.fields.${name}`)}
       placeholder={t(`word.form.placeholders.${name}`)}
-      defaultValue={initialText}
+      defaultValue={value}
       error={error ?? validationError}
       onChangeText={onChange}
       onBlur={onBlur}

@@ -32,8 +32,8 @@ export function useWordbookRemoval(wordbook: WordbookSummary, onRemoved?: () => 
   const updateSettings = useUpdateSettings();
   const { id, name, wordCount: count } = wordbook;
 
-  function finishRemoval(successorId: string | null, message: string) {
-    updateSettings(replaceReminderSource(useSettingsStore.getState(), id, successorId));
+  function finishRemoval(replacementId: string | null, message: string) {
+    updateSettings(replaceReminderSource(useSettingsStore.getState(), id, replacementId));
     showToast({ message });
     onRemoved?.();
   }
@@ -53,8 +53,9 @@ export function useWordbookRemoval(wordbook: WordbookSummary, onRemoved?: () => 
     const lines: string[] = [
       count === 0 ? t('wordbook.deletion.emptyMessage') : t('wordbook.deletion.message', { count }),
     ];
-    if (isReminderSource(useSettingsStore.getState(), id))
+    if (isReminderSource(useSettingsStore.getState(), id)) {
       lines.push(t('wordbook.deletion.reminderNotice'));
+    }
     const isConfirmed = await requestConfirmation({
       title: t('wordbook.deletion.title', { name }),
       message: lines.join('\n'),

@@ -112,10 +112,12 @@ export const word = {
     moveKanji: '移到汉字栏',
     saveAndContinue: '保存并继续',
     added: '已添加「{{word}}」',
+    linked: '已将「{{word}}」加入单词本',
   },
   duplicate: {
     title: '词库里已有这个单词',
     open: '查看这个单词',
+    link: '把它加入所选单词本',
     addAnyway: '仍然添加',
     saveAnyway: '仍然保存',
   },

@@ -114,10 +114,12 @@ export const word: Translation<'word'> = {
     moveKanji: '移到漢字欄',
     saveAndContinue: '儲存並繼續',
     added: '已新增「{{word}}」',
+    linked: '已將「{{word}}」加入單字本',
   },
   duplicate: {
     title: '單字庫裡已有這個單字',
     open: '查看這個單字',
+    link: '把它加入所選單字本',
     addAnyway: '仍要新增',
     saveAnyway: '仍要儲存',
   },

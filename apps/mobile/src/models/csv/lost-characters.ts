@@ -1,7 +1,8 @@
 import type { WordText } from './word-text';
 
 /** A run of "?" inside Chinese text, except after a question particle such as the 吗 of 好吗?行. */
-const INNER_QUESTION_MARKS = /(?![吗嗎呢吧么麼啊呀])[\u4e00-\u9fff，；、（]\?+[\u4e00-\u9fff]/;
+const INNER_QUESTION_MARKS = /(?![吗嗎呢吧么麼啊呀])[\u4e00-\u9fff（]\?+[\u4e00-\u9fff]/;
+const SENSE_INITIAL_QUESTION_MARK = /(?:^|[，；、])\?/;
 const FINAL_QUESTION_MARK = /[?？]$/;
 
 function isSpellingDamaged({ kana, kanji }: WordText): boolean {
@@ -23,6 +24,8 @@ function isChineseTextDamaged(text: string): boolean {
 export function hasLostCharacters(text: WordText): boolean {
   const { meaning, note } = text;
   return (
-    isSpellingDamaged(text) || meaning.startsWith('?') || [meaning, note].some(isChineseTextDamaged)
+    isSpellingDamaged(text) ||
+    SENSE_INITIAL_QUESTION_MARK.test(meaning) ||
+    [meaning, note].some(isChineseTextDamaged)
   );
 }

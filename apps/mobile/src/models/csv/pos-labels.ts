@@ -18,7 +18,7 @@ const POS_LABELS: Record<PartOfSpeech, string> = {
   expression: `expression exp phrase 惯 惯用 惯用语 惯用句 寒暄 寒暄语 招呼语 连语 短语 片语 词组
     熟语`,
   other: `other conjunction conj interjection 其他 其它 连 连体 连接 接 接续 接头 接尾 叹 感 感叹
-    感动 助动 前缀 后缀`,
+    感动 助动 接头语 接尾语 前缀 后缀`,
 };
 
 const POS_BY_LABEL = new Map(

@@ -17,7 +17,7 @@ it.each([
   ['???,学校,学校', 'lostCharacters'],
   ['けいけん,経験,??', 'lostCharacters'],
   ['わふくすがた,和服姿,穿?和服', 'lostCharacters'],
-  ['ついて,,關於；??對', 'lostCharacters'],
+  ['こげる,焦げる,焦，?', 'lostCharacters'],
   ['えき,,車站,,,東京?前', 'lostCharacters'],
   ['いいですか,,可以嗎?好不好', null],
   ['いくら,,多少錢?幾元?', null],

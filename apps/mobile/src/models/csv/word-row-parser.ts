@@ -17,7 +17,7 @@ import { resolveWordText, type WordText } from './word-text';
 export type RowErrorCode =
   WordError | StructureError | 'unclosedQuote' | 'lostCharacters' | 'formulaError';
 
-export interface ValidRow {
+interface ValidRow {
   rowNumber: number;
   code: null;
   word: WordInput;
@@ -73,8 +73,9 @@ export function parseWordRow(record: CsvRecord, layout: RowLayout): WordRow {
     pos: pos ?? 'other',
     stars: stars ?? DEFAULT_STARS,
   });
-  if (error)
+  if (error) {
     return { rowNumber, code: wordErrorSchema.parse(error.issues[0]?.message), word: text };
+  }
   const unknownPosLabel = pos ? null : getCell('pos');
   return { rowNumber, code: null, word, unknownPosLabel, hasInvalidStars: !stars };
 }

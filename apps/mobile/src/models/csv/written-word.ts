@@ -1,6 +1,6 @@
 import { containsKanji, isKanaText, normalizeSearchText } from '@wakaba/japanese';
 
-export interface WrittenWord {
+interface WrittenWord {
   /** Empty when the text does not give the whole reading. */
   kana: string;
   kanji: string;

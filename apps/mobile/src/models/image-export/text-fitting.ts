@@ -1,7 +1,7 @@
 const LINE_HEIGHT_RATIO = 1.35;
 
 /** Every length here is in pixels of the exported image. */
-export interface TextConstraints {
+interface TextConstraints {
   maxWidth: number;
   maxHeight: number;
   maxFontSize: number;

@@ -7,7 +7,7 @@ export const DEFAULT_STARS: Stars = 3;
 
 export const MAX_FIELD_LENGTHS = { kana: 100, kanji: 100, meaning: 500, note: 2000 } as const;
 
-export type WordSource = 'manual' | 'search' | 'textbook' | 'csv';
+type WordSource = 'manual' | 'search' | 'textbook' | 'csv';
 
 /** The messages of `wordInputSchema`. Each is a translation key under `word.errors`. */
 export const wordErrorSchema = z.enum([

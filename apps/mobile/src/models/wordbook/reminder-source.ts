@@ -6,14 +6,14 @@ export function isReminderSource(settings: ReminderSources, wordbookId: string):
   return settings.dailyWordbookId === wordbookId || settings.intervalWordbookId === wordbookId;
 }
 
-/** Points the reminders that use `wordbookId` at `successorId`. Null means all words. */
+/** Points the reminders that use `wordbookId` at `replacementId`. Null means all words. */
 export function replaceReminderSource(
   { dailyWordbookId, intervalWordbookId }: ReminderSources,
   wordbookId: string,
-  successorId: string | null,
+  replacementId: string | null,
 ): ReminderSources {
   return {
-    dailyWordbookId: dailyWordbookId === wordbookId ? successorId : dailyWordbookId,
-    intervalWordbookId: intervalWordbookId === wordbookId ? successorId : intervalWordbookId,
+    dailyWordbookId: dailyWordbookId === wordbookId ? replacementId : dailyWordbookId,
+    intervalWordbookId: intervalWordbookId === wordbookId ? replacementId : intervalWordbookId,
   };
 }

@@ -11,7 +11,7 @@ import {
   renderWithProviders,
   typeText,
 } from '../../../testing/render';
-import { listHeadwords } from '../../../testing/word-list';
+import { listHeadwords, listRowLabels } from '../../../testing/word-list';
 import { countWordsByWordbook } from '../../../testing/wordbooks';
 import { countWords } from '../../services/word/word-list';
 import { createWordbook } from '../../services/wordbook/wordbooks';
@@ -95,6 +95,17 @@ it('opens the existing word from the duplicate dialog', async () => {
   await pressButton('查看这个单词');
 
   expect(await screen.findByText('taberu')).toBeOnTheScreen();
+});
+
+it('adds the existing word to the chosen wordbook in place of a duplicate', async () => {
+  await openAddWord();
+  await pressControl('checkbox', '旅行');
+  await typeWord('たべる', '食べる', '吃饭');
+  await pressButton('保存');
+
+  await pressButton('把它加入所选单词本');
+
+  expect(listRowLabels()).toEqual(['食べる，たべる，吃，3 星，旅行']);
 });
 
 it('adds a duplicate when the learner confirms', async () => {

@@ -24,8 +24,8 @@ export function AddWordScreen({ navigation, route }: StackScreenProps<'AddWord'>
   const { fillFields, getValues } = form;
   const leaveScreen = useUnsavedChangesGuard(form.isDirty);
   const origin = { source: draft?.source ?? 'manual', sourceRef: draft?.sourceRef ?? null };
-  const { saveWord, isSaving, duplicateDialogProps } = useWordSave((library, input, wordbookIds) =>
-    createWord(library, { ...input, ...origin }, wordbookIds),
+  const { saveWord, isSaving, linkDuplicate, duplicateDialogProps } = useWordSave(
+    (library, input, wordbookIds) => createWord(library, { ...input, ...origin }, wordbookIds),
   );
 
   // Online Search returns to this screen with a new `draft`.
@@ -43,8 +43,9 @@ export function AddWordScreen({ navigation, route }: StackScreenProps<'AddWord'>
     return form.handleSubmit((values) =>
       saveWord({
         values,
-        onSaved() {
-          showToast({ message: t('word.form.added', { word: getWrittenForm(values) }) });
+        onSaved(isLinked) {
+          const word = getWrittenForm(values);
+          showToast({ message: t(isLinked ? 'word.form.linked' : 'word.form.added', { word }) });
           onAdded();
         },
       }),
@@ -89,7 +90,11 @@ export function AddWordScreen({ navigation, route }: StackScreenProps<'AddWord'>
         <Icon name="chevron-forward" size={18} color="primary-subtle-foreground" />
       </Pressable>
       <WordFormFields form={form} />
-      <DuplicateWordDialog {...duplicateDialogProps} confirmLabel={t('word.duplicate.addAnyway')} />
+      <DuplicateWordDialog
+        {...duplicateDialogProps}
+        confirmLabel={t('word.duplicate.addAnyway')}
+        onLink={linkDuplicate}
+      />
     </StackScreen>
   );
 }

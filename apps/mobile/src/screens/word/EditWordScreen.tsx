@@ -52,9 +52,11 @@ export function EditWordScreen({ route }: StackScreenProps<'EditWord'>) {
   const { t } = useTranslation();
   const wordQuery = useWord(route.params.wordId);
   const wordbookIdsQuery = useWordbookIdsOfWord(route.params.wordId);
-  if (!wordQuery.data)
+  if (!wordQuery.data) {
     return <RecordFallbackScreen deletedTitle={t('word.deleted')} query={wordQuery} />;
-  if (!wordbookIdsQuery.data)
+  }
+  if (!wordbookIdsQuery.data) {
     return <RecordFallbackScreen deletedTitle={t('word.deleted')} query={wordbookIdsQuery} />;
+  }
   return <EditWordForm word={wordQuery.data} wordbookIds={wordbookIdsQuery.data} />;
 }

@@ -108,17 +108,24 @@ it.each([
   expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
 });
 
-it('captures again after a failed capture', async () => {
-  const device = await createTestDevice();
-  jest
-    .spyOn(device.services.viewCapture, 'captureView')
-    .mockRejectedValueOnce(new Error('disk is full'));
-  await openWordCard(device);
-  expect(screen.getByRole('button', { name: '保存到相册' })).toBeDisabled();
+describe('after a failed capture', () => {
+  beforeEach(async () => {
+    const device = await createTestDevice();
+    jest
+      .spyOn(device.services.viewCapture, 'captureView')
+      .mockRejectedValueOnce(new Error('disk is full'));
+    await openWordCard(device);
+  });
 
-  await pressButton('重试');
+  it('disables saving', () => {
+    expect(screen.getByRole('button', { name: '保存到相册' })).toBeDisabled();
+  });
 
-  expect(screen.getByRole('button', { name: '保存到相册' })).toBeEnabled();
+  it('captures again on retry', async () => {
+    await pressButton('重试');
+
+    expect(screen.getByRole('button', { name: '保存到相册' })).toBeEnabled();
+  });
 });
 
 it('says that the word has been deleted', async () => {

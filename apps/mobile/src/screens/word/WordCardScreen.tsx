@@ -69,7 +69,8 @@ function WordCardExport({ word }: { word: Word }) {
 export function WordCardScreen({ route }: StackScreenProps<'WordCard'>) {
   const { t } = useTranslation();
   const wordQuery = useWord(route.params.wordId);
-  if (!wordQuery.data)
+  if (!wordQuery.data) {
     return <RecordFallbackScreen deletedTitle={t('word.deleted')} query={wordQuery} />;
+  }
   return <WordCardExport word={wordQuery.data} />;
 }

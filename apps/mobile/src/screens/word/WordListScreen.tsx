@@ -12,10 +12,13 @@ import { useDueWordCount } from '../../hooks/practice/useDueWordCount';
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useWordCount } from '../../hooks/word/useWordQueries';
 import type { TabScreenProps } from '../../models/navigation';
+import type { WordScope } from '../../models/word/word-query';
+
+const SCOPE: WordScope = { kind: 'all' };
 
 export function WordListScreen({ navigation }: TabScreenProps<'WordList'>) {
   const { t } = useTranslation();
-  const { data: wordCount = 0 } = useWordCount({ scope: { kind: 'all' } });
+  const { data: wordCount = 0 } = useWordCount({ scope: SCOPE });
   const dueCount = useDueWordCount();
   const importSheet = useDisclosure();
 
@@ -77,7 +80,7 @@ export function WordListScreen({ navigation }: TabScreenProps<'WordList'>) {
   return (
     <>
       <WordListView
-        scope={{ kind: 'all' }}
+        scope={SCOPE}
         header={header}
         emptyState={emptyState}
         bottomInset={useTabBarClearance()}

@@ -25,8 +25,9 @@ export function AddFromLibraryScreen({ navigation, route }: StackScreenProps<'Ad
   const title = t('wordbook.addFromLibrary.title');
 
   const target = detailQuery.data;
-  if (!target)
+  if (!target) {
     return <RecordFallbackScreen query={detailQuery} deletedTitle={t('wordbook.deleted')} />;
+  }
 
   if (list.scopeWordCount === 0) {
     return (

@@ -23,8 +23,9 @@ export function WordbookScreen({ navigation, route }: StackScreenProps<'Wordbook
   const menu = useDisclosure();
 
   const wordbook = detailQuery.data;
-  if (!wordbook)
+  if (!wordbook) {
     return <RecordFallbackScreen query={detailQuery} deletedTitle={t('wordbook.deleted')} />;
+  }
 
   const libraryPicker = {
     label: t('wordbook.addFromLibrary.title'),

@@ -13,6 +13,7 @@ import { seedWordbooks } from '../../../testing/wordbooks';
 import { parseSettings } from '../../models/settings/settings';
 import { loadSettings, saveSettings } from '../../services/settings/settings-storage';
 import { findWordbookDetail } from '../../services/wordbook/wordbook-summaries';
+import { createWordbook } from '../../services/wordbook/wordbooks';
 
 /** 旅行 is the source of the interval reminder. */
 async function openWordbooks() {
@@ -67,6 +68,17 @@ it('says before a deletion how many words stay and that reminders fall back', as
   expect(
     screen.getByText('其中的 2 个单词仍会留在词库里。\n使用它的提醒将改用「全部单词」。'),
   ).toBeOnTheScreen();
+});
+
+it('says before a deletion that the wordbook is empty', async () => {
+  const device = await createTestDevice();
+  await createWordbook(device.library, { name: '敬语' });
+  await renderWithProviders(device, 'Wordbooks');
+
+  await pressButton('管理「敬语」');
+  await pressButton('删除单词本');
+
+  expect(screen.getByText('这个单词本里没有单词。')).toBeOnTheScreen();
 });
 
 it('points a reminder at the wordbook that its source was merged into', async () => {

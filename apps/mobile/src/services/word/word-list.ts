@@ -56,16 +56,20 @@ export async function countWords({ database }: Library, filter: WordFilter = {})
   return wordCount;
 }
 
-/** Clamps `requestedOffset`, which is beyond the last match after many words were deleted. */
+/** Reads the last window when `offset` is beyond it, as it is after many words were deleted. */
 export async function readWordWindow(
   library: Library,
   filter: WordFilter,
   sort: WordSort,
-  requestedOffset: number,
+  offset: number,
 ): Promise<WordWindow> {
-  const matchCount = await countWords(library, filter);
-  const offset = Math.max(0, Math.min(requestedOffset, matchCount - WORD_WINDOW_SIZE));
-  return { filter, matchCount, offset, words: await listWords(library, filter, sort, offset) };
+  const words = await listWords(library, filter, sort, offset);
+  // Most searches fit in one window, and counting them would scan every word again.
+  const hasAllMatches = offset === 0 && words.length < WORD_WINDOW_SIZE;
+  const matchCount = hasAllMatches ? words.length : await countWords(library, filter);
+  const maxOffset = Math.max(0, matchCount - WORD_WINDOW_SIZE);
+  if (offset > maxOffset) return readWordWindow(library, filter, sort, maxOffset);
+  return { filter, matchCount, offset, words };
 }
 
 export async function listWordIds({ database }: Library, filter: WordFilter): Promise<string[]> {

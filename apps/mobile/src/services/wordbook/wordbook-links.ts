@@ -8,7 +8,7 @@ export interface LinkResult {
 }
 
 /** Links every word to every wordbook. Skips ids that no longer exist. Returns the new link count. */
-async function insertLinks(
+export async function insertLinks(
   { database }: Library,
   wordbookIds: string[],
   wordIds: string[],
