@@ -1,6 +1,13 @@
 import { act } from '@testing-library/react-native';
 
-import { createTestDevice, findSheet, flushUpdates, pressButton, typeText } from './render';
+import {
+  createTestDevice,
+  findSheet,
+  flushUpdates,
+  pressButton,
+  typeText,
+  waitForTabTransition,
+} from './render';
 import { seedWordbooks } from './wordbooks';
 
 /** A device with the words and wordbooks of `seedWordbooks`. */
@@ -26,5 +33,6 @@ export async function enterForeground({ services }) {
 
 export async function tapNotification({ services }, data) {
   await act(async () => services.notifications.tapNotification(data));
+  await waitForTabTransition();
   await flushUpdates();
 }

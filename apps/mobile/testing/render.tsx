@@ -75,6 +75,11 @@ function advanceTime(delayMs) {
   return act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 }
 
+/** For an action that changes the tab without pressing it. */
+export function waitForTabTransition() {
+  return advanceTime(TAB_TRANSITION_MS);
+}
+
 /** Lets pending queries, mutations and the renders that follow them finish. */
 export async function flushUpdates() {
   for (let round = 0; round < 3; round += 1) {

@@ -8,6 +8,7 @@ import {
   pressControl,
   renderWithProviders,
   typeText,
+  waitForTabTransition,
 } from '../../../testing/render';
 import { countWords, listWordIds } from '../../services/word/word-list';
 
@@ -163,6 +164,7 @@ describe('the daily reminder', () => {
     expect(screen.getByRole('checkbox', { name: /^泳ぐ，/ })).toBeChecked();
 
     await pressButton('去练习');
+    await waitForTabTransition();
     expect(await screen.findByText('符合条件的单词 5 个')).toBeOnTheScreen();
   });
 });

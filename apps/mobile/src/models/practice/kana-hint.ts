@@ -4,7 +4,7 @@ import type { PracticeWord } from './practice-session';
 import { listReadings } from './word-overlap';
 
 /** What a mode C prompt reveals of the reading. A hint without fields reveals nothing. */
-export interface KanaHint {
+interface KanaHint {
   prefix?: string;
   suffix?: string;
   kanaCount?: number;

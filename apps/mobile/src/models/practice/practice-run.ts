@@ -8,7 +8,7 @@ import {
 } from './practice-session';
 import { shuffleItems, type RandomSource } from './shuffle';
 
-export interface PracticePlan {
+interface PracticePlan {
   /** In the order of the first pass. They repeat when `roundCount` exceeds their number. */
   words: PracticeWord[];
   /** Empty outside mode B. */

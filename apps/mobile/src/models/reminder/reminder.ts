@@ -18,7 +18,7 @@ export const reminderTargetSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('daily'), wordbookId: z.string().optional() }),
   z.object({ kind: z.literal('interval'), wordId: z.string() }),
 ]);
-export type ReminderTarget = z.infer<typeof reminderTargetSchema>;
+type ReminderTarget = z.infer<typeof reminderTargetSchema>;
 
 /** One pending notification. */
 export interface Reminder {

@@ -10,7 +10,7 @@ const MIN_LEAD_TIME_MS = 5000;
 type ActiveHours = Pick<ReminderSettings, 'activeFrom' | 'activeTo'>;
 type IntervalTiming = ActiveHours & Pick<ReminderSettings, 'intervalMinutes'>;
 
-export interface IntervalTrigger {
+interface IntervalTrigger {
   triggerAt: number;
   /**
    * Counts the triggers since 1970, in active hours only. Counting every hour would give a

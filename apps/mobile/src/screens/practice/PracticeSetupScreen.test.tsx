@@ -3,7 +3,13 @@ import { addDays, endOfDay } from 'date-fns';
 
 import { insertWord, TEST_TIME, TEST_WORDS } from '../../../testing/factories';
 import { openPracticeSetup } from '../../../testing/practice-screens';
-import { pressButton, pressControl, renderWithProviders, typeText } from '../../../testing/render';
+import {
+  pressButton,
+  pressControl,
+  renderWithProviders,
+  typeText,
+  waitForTabTransition,
+} from '../../../testing/render';
 import { createWordbook, deleteWordbook } from '../../services/wordbook/wordbooks';
 
 async function insertTravelWordbook({ library }) {
@@ -85,6 +91,7 @@ it('replaces the filters each time the same wordbook requests practice', async (
     await pressControl('tab', '单词本');
     await pressButton(/^旅行/);
     await pressButton('练习本册');
+    await waitForTabTransition();
     expect(await screen.findByText('符合条件的单词 1 个')).toBeOnTheScreen();
 
     await pressButton('星级');

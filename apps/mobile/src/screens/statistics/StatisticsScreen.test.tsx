@@ -11,6 +11,7 @@ import {
   pressButton,
   pressControl,
   renderWithProviders,
+  waitForTabTransition,
 } from '../../../testing/render';
 import { listLabels } from '../../../testing/statistics-screens';
 import { SESSION_PAGE_SIZE } from '../../services/statistics/practice-history';
@@ -41,6 +42,7 @@ it('leads to Practice when nothing has been practised', async () => {
   await openStatistics([]);
 
   await pressButton('去练习');
+  await waitForTabTransition();
 
   expect(screen.getByRole('tab', { name: '练习' })).toBeSelected();
 });
@@ -168,6 +170,7 @@ describe('history', () => {
     await openPracticeSetup({ mode: 'C' });
     await pressControl('tab', '统计');
     await pressButton('去练习');
+    await waitForTabTransition();
     await pressButton('开始练习');
     await pressButton('不会');
     await exitPractice();

@@ -8,6 +8,7 @@ import {
   pressButton,
   pressControl,
   typeText,
+  waitForTabTransition,
 } from '../../../testing/render';
 import { openVolume, pressImportButton } from '../../../testing/textbook-screens';
 import { countLessonWords, importLesson, TEST_VOLUME } from '../../../testing/textbooks';
@@ -114,6 +115,7 @@ it('opens Practice Setup on the wordbook from the report', async () => {
   await pressImportButton();
 
   await pressButton('练习这个单词本');
+  await waitForTabTransition();
 
   expect(await screen.findByText(`符合条件的单词 ${countLessonWords(1)} 个`)).toBeOnTheScreen();
 });
