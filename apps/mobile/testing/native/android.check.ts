@@ -97,6 +97,15 @@ it.each([
   );
 });
 
+it('excludes no file from the transfer to a new phone', async () => {
+  const manifest = await AndroidConfig.Manifest.readAndroidManifestAsync(appManifestPath);
+  const attributes = Object.entries(AndroidConfig.Manifest.getMainApplicationOrThrow(manifest).$);
+
+  expect(attributes.filter(([name]) => /backup|dataExtraction/i.test(name))).toEqual([
+    ['android:allowBackup', 'true'],
+  ]);
+});
+
 it('has a notification icon', () => {
   expect(project.hasFile(`${RESOURCES_PATH}/drawable-xxxhdpi/notification_icon.png`)).toBe(true);
 });

@@ -65,6 +65,10 @@ describe('phone app', () => {
 
     expect(Object.keys(dependencies)).toContain('react-native-watch-connectivity');
   });
+
+  it("builds no pod as a framework, which would shadow Apple's WatchConnectivity", () => {
+    expect(project.readText('ios/Podfile.properties.json')).not.toContain('ios.useFrameworks');
+  });
 });
 
 describe('watch target', () => {
