@@ -1,9 +1,10 @@
 import { getSpokenText } from '@wakaba/japanese';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 
 import { useJapaneseVoices, usePronunciation } from '../../hooks/settings/usePronunciation';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { Button } from '../ui/Button';
 import { Chip } from '../ui/Chip';
 import { IconButton } from '../ui/IconButton';
@@ -12,14 +13,12 @@ import { NoVoiceBanner } from './NoVoiceBanner';
 import { SpeechRateSlider } from './SpeechRateSlider';
 import { VoiceOptions } from './VoiceOptions';
 
-/** On a narrower screen the voice's name would leave the slider too short to drag. */
-const MIN_WIDTH_FOR_VOICE_NAME = 375;
-
+/** On a narrow screen the voice's name would leave the slider too short to drag. */
 function VoiceButton({ name, onPress }: { name: string; onPress: () => void }) {
   const { t } = useTranslation();
-  const { width, fontScale } = useWindowDimensions();
+  const isNarrowScreen = useIsNarrowScreen();
   const label = t('speech.currentVoice', { name });
-  if (width / fontScale < MIN_WIDTH_FOR_VOICE_NAME) {
+  if (isNarrowScreen) {
     return <IconButton variant="surface" icon="people-outline" label={label} onPress={onPress} />;
   }
   return (

@@ -1,8 +1,9 @@
 import { cx } from 'class-variance-authority';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatPercentage } from '../../models/word/accuracy';
 import type { Stars } from '../../models/word/word';
 import type { WordListItem } from '../../models/word/word-query';
@@ -15,12 +16,11 @@ import { StarIndicator } from './StarIndicator';
 import { WordSpelling } from './WordSummary';
 
 const ROW_CLASS_NAME = 'mx-4 mb-2.5 rounded-row border-2 px-3.5 py-2';
-/** On a narrower screen five stars would cut off the kana of 乗り換える. */
-const MIN_WIDTH_FOR_FIVE_STARS = 375;
 
+/** On a narrow screen five stars would cut off the kana of 乗り換える. */
 function RowStars({ stars }: { stars: Stars }) {
-  const { width, fontScale } = useWindowDimensions();
-  if (width / fontScale >= MIN_WIDTH_FOR_FIVE_STARS) return <StarIndicator stars={stars} />;
+  const isNarrowScreen = useIsNarrowScreen();
+  if (!isNarrowScreen) return <StarIndicator stars={stars} />;
   return (
     <View className="flex-row items-center gap-0.5">
       <Icon name="star" size={14} color="star" />

@@ -82,7 +82,7 @@ export const csv = {
     errorsHint: '这些行不会导入。行号和表格里的一致，改好后可以再导入一次。',
     showPreview: '返回预览',
     ignoredColumns: '已忽略的列：{{names}}',
-    unknownPos: '{{count, number}} 个词性无法识别（如 {{labels}}），记为「其他」',
+    unknownPos: '{{count, number}} 个词性无法识别（如：{{labels}}），记为「其他」',
     invalidStars: '{{count, number}} 个星级不是 1–5，记为 3 星',
     duplicateHint: '重复的单词不再添加，只加入单词本',
     lostCharacterHint:

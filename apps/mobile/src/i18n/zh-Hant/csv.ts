@@ -84,7 +84,7 @@ export const csv: Translation<'csv'> = {
     errorsHint: '這些列不會匯入。列號和表格裡的一致，改好後可以再匯入一次。',
     showPreview: '返回預覽',
     ignoredColumns: '已忽略的欄位：{{names}}',
-    unknownPos: '{{count, number}} 個詞性無法辨識（如 {{labels}}），改為「其他」',
+    unknownPos: '{{count, number}} 個詞性無法辨識（如：{{labels}}），改為「其他」',
     invalidStars: '{{count, number}} 個星級不是 1–5，改為 3 星',
     duplicateHint: '重複的單字不再新增，只加入單字本',
     lostCharacterHint:

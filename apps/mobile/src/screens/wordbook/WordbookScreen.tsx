@@ -10,6 +10,7 @@ import { IconButton } from '../../components/ui/IconButton';
 import { WordListView } from '../../components/word/WordListView';
 import { WordbookMenu } from '../../components/wordbook/WordbookMenu';
 import { useDisclosure } from '../../hooks/useDisclosure';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useWordbookDetail } from '../../hooks/wordbook/useWordbookQueries';
 import type { StackScreenProps } from '../../models/navigation';
 import { calculateAccuracy, formatPercentage } from '../../models/word/accuracy';
@@ -21,6 +22,7 @@ export function WordbookScreen({ navigation, route }: StackScreenProps<'Wordbook
   const insets = useSafeAreaInsets();
   const detailQuery = useWordbookDetail(wordbookId);
   const menu = useDisclosure();
+  const isNarrowScreen = useIsNarrowScreen();
 
   const wordbook = detailQuery.data;
   if (!wordbook) {
@@ -36,11 +38,13 @@ export function WordbookScreen({ navigation, route }: StackScreenProps<'Wordbook
     navigation.popTo('Tabs', { screen: 'PracticeSetup', params: { wordbookId } });
   }
 
-  const figures = [
+  const summaryText = [
     t('wordbook.wordCount', { count: wordbook.wordCount }),
     t('wordbook.accuracy', { percentage: formatPercentage(calculateAccuracy(wordbook)) }),
-    t('wordbook.mastered', { percentage: formatPercentage(calculateMasteredRatio(wordbook)) }),
-  ];
+  ].join(' · ');
+  const masteredText = t('wordbook.mastered', {
+    percentage: formatPercentage(calculateMasteredRatio(wordbook)),
+  });
 
   const header = (
     <>
@@ -62,7 +66,7 @@ export function WordbookScreen({ navigation, route }: StackScreenProps<'Wordbook
       />
       <HeaderTitle
         title={wordbook.name}
-        subtitle={figures.join(' · ')}
+        subtitle={[summaryText, masteredText].join(isNarrowScreen ? '\n' : ' · ')}
         actions={
           wordbook.wordCount > 0 && (
             <Button
