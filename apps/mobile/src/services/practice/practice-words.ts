@@ -12,6 +12,8 @@ import { buildSearchCondition, selectMatchingWords } from '../word/word-filter';
 
 export const PRACTICE_WORD_COLUMNS = ['id', 'kana', 'kanji', 'meaning', 'pos', 'stars'] as const;
 
+const MAX_DISTRACTORS_PER_POS = 150;
+
 const ACCURACY_CONDITIONS: Record<AccuracyBand, Expression<SqlBool>> = {
   low: sql`accuracy < 0.5`,
   middle: sql`accuracy between 0.5 and 0.8`,
@@ -38,6 +40,23 @@ export function selectPool(database: Database, filters: PracticeFilters) {
     query = query.where(({ or }) => or(accuracyBands.map((band) => ACCURACY_CONDITIONS[band])));
   }
   return query;
+}
+
+/** Samples each part of speech separately, so that a rare one keeps all of its words. */
+export function sampleDistractors(
+  { database }: Library,
+  filters: PracticeFilters,
+): Promise<PracticeWord[]> {
+  const shuffledPool = selectPool(database, filters).select([
+    'sequence',
+    sql<number>`row_number() over (partition by posRank order by random())`.as('drawNumber'),
+  ]);
+  return database
+    .selectFrom(shuffledPool.as('pool'))
+    .innerJoin('words', 'words.sequence', 'pool.sequence')
+    .select(PRACTICE_WORD_COLUMNS)
+    .where('drawNumber', '<=', MAX_DISTRACTORS_PER_POS)
+    .execute();
 }
 
 /** Returns the words in the order of `wordIds`, without those that have been deleted. */

@@ -1,3 +1,5 @@
+import { generateWords } from '@wakaba/dev/library/generated-words';
+
 import { createTestLibrary, insertWord, insertWords } from '../../../testing/factories';
 import { EMPTY_FILTERS } from '../../models/practice/practice-setup';
 import { startPractice } from './start-practice';
@@ -23,6 +25,17 @@ it('takes words and distractors from the filtered pool only', async () => {
 
   expect(listIds(run.words)).toEqual(wordIds);
   expect(listIds(run.distractorPool)).toEqual(wordIds);
+});
+
+it('finds distractors of a rare part of speech in a large library', async () => {
+  const nouns = generateWords(2000).map((word) => ({ ...word, pos: 'noun' }));
+  const particles = generateWords(4, 2).map((word) => ({ ...word, pos: 'particle' }));
+  await insertWords(library, nouns);
+  const particleIds = listIds(await insertWords(library, particles));
+
+  const run = await startPractice(library, { source: 'words', mode, wordIds: particleIds });
+
+  expect(listIds(run.round.options)).toEqual(particleIds);
 });
 
 it('gives each word of a review one round', async () => {

@@ -6,7 +6,12 @@ import { EMPTY_FILTERS, type PracticeFilters } from '../../models/practice/pract
 import { shuffleItems } from '../../models/practice/shuffle';
 import type { Library } from '../library';
 import { listReviewWords } from './due-words';
-import { listWordsByIds, PRACTICE_WORD_COLUMNS, selectPool } from './practice-words';
+import {
+  listWordsByIds,
+  PRACTICE_WORD_COLUMNS,
+  sampleDistractors,
+  selectPool,
+} from './practice-words';
 
 /** Without `filters` or `distractorIds`, mode B takes its distractors from the whole library. */
 export type PracticeRequest = { mode: PracticeMode } & (
@@ -39,7 +44,7 @@ function loadDistractorPool(library: Library, request: PracticeRequest) {
   if (request.source === 'words' && request.distractorIds) {
     return listWordsByIds(library, request.distractorIds);
   }
-  return selectPool(library.database, getFilters(request)).select(PRACTICE_WORD_COLUMNS).execute();
+  return sampleDistractors(library, getFilters(request));
 }
 
 /**
