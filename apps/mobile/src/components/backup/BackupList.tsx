@@ -36,7 +36,7 @@ export function BackupList({ query, isDisabled, onRestore, onDelete }: BackupLis
     );
   }
   if (query.isPending) return <LoadingState />;
-  if (query.isError) {
+  if (query.isLoadingError) {
     return (
       <EmptyState
         icon="alert-circle"

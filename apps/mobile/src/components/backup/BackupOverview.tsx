@@ -65,7 +65,7 @@ export function BackupOverview({ email }: { email: string }) {
         )
       }
     >
-      <BackupStatusCard email={email} backups={backups.isSuccess ? backups.data : undefined} />
+      <BackupStatusCard email={email} backups={backups.data} />
       <BackupList
         query={backups}
         isDisabled={isPending}

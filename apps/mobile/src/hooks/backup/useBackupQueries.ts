@@ -38,7 +38,16 @@ export function useBackupCache() {
     );
   }
 
+  /** A retried upload returns a backup that the list can already have. */
+  function addCachedBackup(backup: Backup): void {
+    queryClient.setQueryData<Backup[]>(
+      BACKUPS_QUERY_KEY,
+      (backups) => backups && [backup, ...backups.filter(({ id }) => id !== backup.id)],
+    );
+  }
+
   return {
+    addCachedBackup,
     removeCachedBackup,
     refreshBackups: () => void queryClient.invalidateQueries({ queryKey: BACKUPS_QUERY_KEY }),
   };

@@ -22,7 +22,7 @@ import { useBackupCache } from './useBackupQueries';
 export function useBackupUpload(runOperation: RunOperation, onLimitReached: () => void) {
   const { t } = useTranslation();
   const library = useLibrary();
-  const { removeCachedBackup, refreshBackups } = useBackupCache();
+  const { addCachedBackup, removeCachedBackup, refreshBackups } = useBackupCache();
   const { formatName } = useBackupLabels();
   const confirmDeletion = useDeletionConfirmation();
   const pendingUploadIdRef = useRef<string | null>(null);
@@ -35,9 +35,10 @@ export function useBackupUpload(runOperation: RunOperation, onLimitReached: () =
 
   async function uploadBackup(context: OperationContext): Promise<void> {
     try {
-      const { wordCount } = await uploadLibrary(context, library, getIdempotencyKey());
+      const backup = await uploadLibrary(context, library, getIdempotencyKey());
       pendingUploadIdRef.current = null;
-      showToast({ message: t('backup.upload.done', { count: wordCount }) });
+      addCachedBackup(backup);
+      showToast({ message: t('backup.upload.done', { count: backup.wordCount }) });
     } catch (error) {
       if (getBackupFailure(error).kind !== 'limitReached') throw error;
       onLimitReached();

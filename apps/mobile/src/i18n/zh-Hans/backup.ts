@@ -101,7 +101,7 @@ export const backup = {
     server: '服务器暂时出了问题，请稍后再试。手机里的单词没有改动。',
     unexpected: '没能完成，手机里的单词没有改动。请确认手机还有存储空间，稍后再试。',
     rateLimited: '操作太频繁，请 {{delay}}后再试。',
-    mailUnavailable: '验证码没能发出，请确认邮箱无误后再试。',
+    mailUnavailable: '验证码没能发出。请确认邮箱无误，或稍后再试。',
     invalidCode: '验证码不对，请再核对一下。',
     expiredCode: '验证码已失效，请重新发送。',
     unauthorized: '登录已失效，请重新登录。手机里的单词没有改动。',

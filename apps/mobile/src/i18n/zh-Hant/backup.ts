@@ -103,7 +103,7 @@ export const backup: Translation<'backup'> = {
     server: '伺服器暫時出了問題，請稍後再試。手機裡的單字沒有變更。',
     unexpected: '無法完成，手機裡的單字沒有變更。請確認手機還有儲存空間，稍後再試。',
     rateLimited: '操作太頻繁，請 {{delay}}後再試。',
-    mailUnavailable: '無法寄出驗證碼，請確認信箱無誤後再試。',
+    mailUnavailable: '無法寄出驗證碼。請確認信箱無誤，或稍後再試。',
     invalidCode: '驗證碼不正確，請再確認一次。',
     expiredCode: '驗證碼已失效，請重新寄送。',
     unauthorized: '登入已失效，請重新登入。手機裡的單字沒有變更。',

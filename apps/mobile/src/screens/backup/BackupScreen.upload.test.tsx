@@ -47,17 +47,22 @@ it('gives each of two successive uploads its own slot', async () => {
   expect(screen.getByText('已用 3 / 10')).toBeOnTheScreen();
 });
 
-it('uploads an empty library only after a confirmation', async () => {
-  const { library, services } = await openBackups();
-  await library.database.deleteFrom('words').execute();
+it.each([
+  ['仍然备份', 2],
+  ['取消', 1],
+])(
+  'answering the upload of an empty library with %s leaves %i backups',
+  async (buttonName, backupCount) => {
+    const { library, services } = await openBackups();
+    await library.database.deleteFrom('words').execute();
 
-  await pressButton('立即备份');
-  expect(services.backupClient.backups).toHaveLength(1);
+    await pressButton('立即备份');
+    await confirmDialog(buttonName);
+    await waitForOperation();
 
-  await confirmDialog('仍然备份');
-  await waitForOperation();
-  expect(services.backupClient.backups).toHaveLength(2);
-});
+    expect(services.backupClient.backups).toHaveLength(backupCount);
+  },
+);
 
 it('asks on a 409 which backup to delete, then uploads', async () => {
   await renderWithProviders(await createSignedInDevice('backupLimitReached'), 'Backup');
@@ -135,6 +140,28 @@ it('loads the list when the connection returns', async () => {
   act(() => services.connectivity.setConnected(true));
 
   expect(await screen.findByText('已用 1 / 10')).toBeOnTheScreen();
+});
+
+it('keeps the loaded list when the server becomes unreachable', async () => {
+  const { services } = await openBackups();
+  services.backupClient.failure = { kind: 'unreachable' };
+
+  await pressButton('立即备份');
+  await waitForOperation();
+
+  expect(listBackupRows()).toHaveLength(1);
+});
+
+it('lists an upload even when the list then fails to reload', async () => {
+  const { services } = await openBackups();
+  jest
+    .spyOn(services.backupClient, 'listBackups')
+    .mockRejectedValue(new ApiError({ kind: 'timeout' }));
+
+  await pressButton('立即备份');
+  await waitForOperation();
+
+  expect(listBackupRows()).toHaveLength(2);
 });
 
 it('reloads a list that failed to load', async () => {
