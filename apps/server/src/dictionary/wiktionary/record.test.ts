@@ -14,6 +14,13 @@ it('converts a kana word, with its meaning in Simplified Chinese', () => {
 });
 
 it.each([
+  ['显著的', '显著的'],
+  ['穿著衣服說話', '穿着衣服说话'],
+])('converts the gloss %s to %s', (gloss, meaning) => {
+  expect(convertRecord(buildWiktionaryLine('パン', gloss))).toMatchObject([{ meaning }]);
+});
+
+it.each([
   ['食べ物', '食=た 物=もの', 'たべもの'],
   ['日曜日', '日=にち 曜=よう 日=び', 'にちようび'],
 ])('reads %s from its ruby', (kanji, ruby, kana) => {

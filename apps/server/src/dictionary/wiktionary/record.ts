@@ -42,7 +42,13 @@ type WiktionaryRecord = z.infer<typeof recordSchema>;
 
 export type SkipReason = 'malformed' | 'otherLanguage' | 'noMeaning' | 'noReading';
 
-const convertToSimplified = Converter({ from: 'tw', to: 'cn' });
+const convertCharacters = Converter({ from: 't', to: 'cn' });
+const convertTaiwanCharacters = Converter({ from: 'tw', to: 'cn' });
+
+/** Leaves a Simplified gloss as it is, because the rule for Taiwan's 看著 would turn 显著 into 显着. */
+function convertToSimplified(gloss: string): string {
+  return convertCharacters(gloss) === gloss ? gloss : convertTaiwanCharacters(gloss);
+}
 
 function parseRecord(line: string): WiktionaryRecord | null {
   try {
