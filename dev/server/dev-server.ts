@@ -9,17 +9,15 @@ const DEV_PORT = 3000;
 const DEV_BACKUP_DIRECTORY = fileURLToPath(new URL('../.data/backups', import.meta.url));
 
 type ServerOptions = {
-  /** 0 selects a free port. */
-  port?: number;
   /** Receives each sign-in mail. By default its code is printed. */
   onMail?: (mail: ReceivedMail) => void;
   /** By default, data/dictionary. */
   builtInEntries?: Entry[];
 };
 
-type Resources = { host: string; databaseUrl: string; backupDirectory: string };
+type Resources = { host: string; port: number; databaseUrl: string; backupDirectory: string };
 
-export type DevServer = { url: string; close(): Promise<void> };
+type DevServer = { url: string; close(): Promise<void> };
 
 function printSignInCode({ to, code }: ReceivedMail): void {
   console.log(`Sign-in code for ${to}: ${code}`);
@@ -57,7 +55,7 @@ async function startServers({
  * Starts the API on the dev database, on every network interface so that a phone can reach it.
  * Prints one line and returns null when PostgreSQL is unreachable.
  */
-export async function startDevServer(options: ServerOptions = {}): Promise<DevServer | null> {
+export async function startDevServer(): Promise<DevServer | null> {
   const databaseUrl = getDevDatabaseUrl();
   try {
     await createDatabaseIfMissing(databaseUrl);
@@ -71,7 +69,6 @@ export async function startDevServer(options: ServerOptions = {}): Promise<DevSe
     port: DEV_PORT,
     databaseUrl,
     backupDirectory: DEV_BACKUP_DIRECTORY,
-    ...options,
   });
 }
 

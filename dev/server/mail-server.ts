@@ -10,7 +10,7 @@ const SIGN_IN_CODE = new RegExp(`\\d{${SIGN_IN_CODE_LENGTH}}`);
 
 export type ReceivedMail = { to: string; subject: string; text: string; code: string };
 
-export type MailServer = { url: string; close(): Promise<void> };
+type MailServer = { url: string; close(): Promise<void> };
 
 async function parseMail(stream: Readable): Promise<ReceivedMail> {
   const { to, subject = '', text = '' } = await PostalMime.parse(await buffer(stream));

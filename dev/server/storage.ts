@@ -7,7 +7,7 @@ import { Client, escapeIdentifier } from 'pg';
 const DEFAULT_DATABASE_URL = 'postgres://postgres:postgres@localhost:5432/wakaba_dev';
 const CONNECTION_TIMEOUT_MS = 5000;
 
-export type TemporaryStorage = {
+type TemporaryStorage = {
   databaseName: string;
   databaseUrl: string;
   backupDirectory: string;

@@ -11,7 +11,7 @@ export interface Backup extends BackupSummary {
 /** `ratio` is between 0 and 1. */
 export type ProgressListener = (ratio: number) => void;
 
-export type BackupPhase = 'compressing' | 'uploading' | 'downloading' | 'validating' | 'restoring';
+type BackupPhase = 'compressing' | 'uploading' | 'downloading' | 'validating' | 'restoring';
 
 export interface BackupProgress {
   phase: BackupPhase;
