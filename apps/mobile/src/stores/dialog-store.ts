@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { create } from 'zustand';
 
-export interface Confirmation {
+interface Confirmation {
   title: string;
   message?: string;
   confirmLabel: string;

@@ -1,5 +1,5 @@
 /** One local date. It is not 24 hours long when daylight saving time starts or ends on it. */
-export interface DayRange {
+interface DayRange {
   startAt: number;
   /** Exclusive: the `startAt` of the next date. */
   endAt: number;
