@@ -5,11 +5,13 @@ import {
   checkExamples,
   checkLessonsHaveWords,
   checkReferences,
+  checkSpellings,
   checkUniqueEntries,
   checkUniqueLessonWords,
 } from './src/checks';
 import { readDictionaryEntries } from './src/dictionary';
 import { ASSET_DIRECTORY, DATA_DIRECTORY } from './src/directories';
+import { readAlternativeSpellings } from './src/spellings';
 import { readTextbookVolumes } from './src/textbooks';
 
 const TIMEOUT_MS = 60_000;
@@ -32,6 +34,10 @@ describe('the dictionary', { timeout: TIMEOUT_MS }, () => {
 
   it('has a form of each word in its example', () => {
     expect(checkExamples(readEntries())).toEqual([]);
+  });
+
+  it('has only valid alternative spellings', () => {
+    expect(checkSpellings(readAlternativeSpellings(DATA_DIRECTORY), readEntries())).toEqual([]);
   });
 });
 

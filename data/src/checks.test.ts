@@ -4,10 +4,12 @@ import {
   checkExamples,
   checkLessonsHaveWords,
   checkReferences,
+  checkSpellings,
   checkUniqueEntries,
   checkUniqueLessonWords,
 } from './checks';
 import { readDictionaryEntries } from './dictionary';
+import { readAlternativeSpellings } from './spellings';
 import { createDataDirectory } from './test-fixtures';
 import { readTextbookVolumes } from './textbooks';
 
@@ -67,5 +69,19 @@ it('reports a word without a dictionary entry', () => {
 
   expect(checkReferences(volumes, buildEntries(['はし,橋,noun']))).toEqual([
     'textbooks/book-1/words.tsv:3: はし|箸 has no dictionary entry',
+  ]);
+});
+
+it.each([
+  ['references no entry', 'かばん,,鞄', 'かばん| has no dictionary entry'],
+  ['is another entry', 'いれる,,入れる', 'いれる|入れる duplicates dictionary/entries.tsv:3'],
+  ['is repeated', 'いれる,,淹れる', 'いれる|淹れる duplicates spellings.tsv:2'],
+  ['has another ending', 'いれる,,淹れ', 'いれる|淹れ is not a dictionary form of verb2'],
+])('reports an alternative spelling that %s', (_description, row, message) => {
+  const entries = buildEntries(['いれる,,verb2', 'いれる,入れる,verb2']);
+  const dataDirectory = createDataDirectory({ spellings: ['いれる,,淹れる', row] });
+
+  expect(checkSpellings(readAlternativeSpellings(dataDirectory), entries)).toEqual([
+    `spellings.tsv:3: ${message}`,
   ]);
 });

@@ -4,10 +4,12 @@ import {
   conjugateWord,
   findWordInSentence,
   type PartOfSpeech,
+  type Spelling,
 } from '@wakaba/japanese';
 import { buildEntryIndex, type DictionaryEntry } from './dictionary';
+import type { AlternativeSpelling } from './spellings';
 import type { Lesson, TextbookVolume } from './textbooks';
-import { listDuplicateErrors } from './validation';
+import { listDuplicateErrors, type Located } from './validation';
 
 const CLASSES_WITH_ENDINGS: PartOfSpeech[] = ['verb1', 'verb2', 'verb3', 'i-adj'];
 
@@ -52,10 +54,28 @@ export function checkUniqueLessonWords(volumes: TextbookVolume[]): string[] {
   );
 }
 
-export function checkReferences(volumes: TextbookVolume[], entries: DictionaryEntry[]): string[] {
+function listReferenceErrors(words: Located<Spelling>[], entries: DictionaryEntry[]): string[] {
   const entryIndex = buildEntryIndex(entries);
-  return listLessons(volumes)
-    .flatMap((lesson) => lesson.words)
+  return words
     .filter((word) => !entryIndex.has(buildDuplicateKey(word)))
     .map((word) => `${word.location}: ${buildDuplicateKey(word)} has no dictionary entry`);
+}
+
+export function checkReferences(volumes: TextbookVolume[], entries: DictionaryEntry[]): string[] {
+  const words = listLessons(volumes).flatMap((lesson) => lesson.words);
+  return listReferenceErrors(words, entries);
+}
+
+/** Each row references an entry, which with `spelling` as its kanji has a new key and still inflects. */
+export function checkSpellings(rows: AlternativeSpelling[], entries: DictionaryEntry[]): string[] {
+  const entryIndex = buildEntryIndex(entries);
+  const variants = rows.flatMap((row) => {
+    const entry = entryIndex.get(buildDuplicateKey(row));
+    return entry ? [{ ...entry, kanji: row.spelling, location: row.location }] : [];
+  });
+  return [
+    ...listReferenceErrors(rows, entries),
+    ...checkUniqueEntries([...entries, ...variants]),
+    ...checkEndings(variants),
+  ];
 }

@@ -5,7 +5,7 @@ import { onTestFinished } from 'vitest';
 
 /** Rows have ASCII commas in place of tabs. */
 type VolumeFixture = { id?: string; jlptLevel?: string; lessons?: string[]; words?: string[] };
-type DataFixture = { entries?: string[]; volumes?: VolumeFixture[] };
+type DataFixture = { entries?: string[]; spellings?: string[]; volumes?: VolumeFixture[] };
 
 const DEFAULT_ENTRIES = [
   'たべる,食べる,verb2,吃,パンを食べました。,吃了面包。',
@@ -29,10 +29,12 @@ function formatTsv(header: string, rows: string[]): string {
 
 export function createDataDirectory({
   entries = DEFAULT_ENTRIES,
+  spellings = [],
   volumes = [{}],
 }: DataFixture = {}): string {
   const files: Record<string, string> = {
     'dictionary/entries.tsv': formatTsv('kana,kanji,pos,meaning,example_ja,example_zh', entries),
+    'spellings.tsv': formatTsv('kana,kanji,spelling', spellings),
   };
   const volumeRows: string[] = [];
   for (const volume of volumes) {
