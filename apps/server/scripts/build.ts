@@ -23,6 +23,6 @@ await build({
 });
 
 // DATA_DIRECTORY is the parent of its module's directory, which is dist/ inside the bundles.
-for (const name of ['dictionary', 'textbooks']) {
+for (const name of ['dictionary', 'spellings.tsv', 'textbooks']) {
   await cp(join(DATA_DIRECTORY, name), join(OUTPUT_DIRECTORY, name), { recursive: true });
 }

@@ -31,6 +31,7 @@ export type Tables = {
     rank: number;
     kana: string;
     kanji: string | null;
+    alternativeSpellings: Generated<string[]>;
     pos: PartOfSpeech;
     meaning: string;
     exampleJa: string | null;

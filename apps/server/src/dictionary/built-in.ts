@@ -2,9 +2,11 @@ import { buildEntryKey } from '@wakaba/contracts';
 import {
   DATA_DIRECTORY,
   rankEntries,
+  readAlternativeSpellings,
   readDictionaryEntries,
   readTextbookVolumes,
 } from '@wakaba/data';
+import { buildDuplicateKey } from '@wakaba/japanese';
 import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { computeSha256 } from '../hash';
@@ -12,8 +14,18 @@ import type { Entry } from './entry';
 import { buildFragments } from './fragments';
 import { insertEntries, rewriteDictionary, splitIntoBatches } from './store';
 
-/** Reads data/dictionary, most common first. */
+function readSpellingsByKey(): Map<string, string[]> {
+  const spellingsByKey = new Map<string, string[]>();
+  for (const row of readAlternativeSpellings(DATA_DIRECTORY)) {
+    const key = buildDuplicateKey(row);
+    spellingsByKey.set(key, [...(spellingsByKey.get(key) ?? []), row.spelling]);
+  }
+  return spellingsByKey;
+}
+
+/** Reads data/dictionary with data/spellings.tsv, most common first. */
 export function readBuiltInEntries(): Entry[] {
+  const spellingsByKey = readSpellingsByKey();
   return rankEntries(readDictionaryEntries(DATA_DIRECTORY), readTextbookVolumes(DATA_DIRECTORY))
     .sort((left, right) => left.commonnessRank - right.commonnessRank)
     .map(({ kana, kanji, pos, meaning, exampleJa, exampleZh }) => ({
@@ -23,6 +35,7 @@ export function readBuiltInEntries(): Entry[] {
       meaning,
       exampleJa,
       exampleZh,
+      alternativeSpellings: spellingsByKey.get(buildDuplicateKey({ kana, kanji })),
     }));
 }
 

@@ -51,7 +51,14 @@ export function isSameWord(entry: Headword, spelling: Spelling): boolean {
   return hasCompatibleKanji(entry, spelling) && hasSameReading(entry, spelling);
 }
 
-/** An entry written in kana has only its meaning as evidence: 可爱 for 可愛い. */
+function hasAlternativeSpelling(
+  { kana, alternativeSpellings = [] }: Entry,
+  spelling: Spelling,
+): boolean {
+  return alternativeSpellings.some((kanji) => hasCompatibleKanji({ kana, kanji }, spelling));
+}
+
+/** For an unlisted spelling of an entry written in kana, the meaning is the only evidence. */
 function isKanaEntryOf(entry: Entry, spelling: Spelling): boolean {
   return !hasKanji(entry) && listKanji(spelling).some((kanji) => entry.meaning.includes(kanji));
 }
@@ -81,8 +88,14 @@ export function selectEntry<Candidate extends Entry>(
   const exactEntry = homophones.find((entry) => buildEntryKey(entry) === buildEntryKey(spelling));
   if (exactEntry) return exactEntry;
   if (!hasKanji(spelling)) return selectEntryByKana(homophones, spelling);
+  const matches = [
+    ...homophones.filter((entry) => hasCompatibleKanji(entry, spelling)),
+    ...homophones.filter((entry) => hasAlternativeSpelling(entry, spelling)),
+  ];
   return (
-    homophones.find((entry) => hasCompatibleKanji(entry, spelling)) ??
+    matches.find((entry) => entry.kana === spelling.kana) ??
+    matches.find((entry) => hasSameNotation(entry, spelling)) ??
+    matches[0] ??
     homophones.find((entry) => isKanaEntryOf(entry, spelling))
   );
 }

@@ -26,7 +26,10 @@ async function listHomophones(database: Database, spelling: Spelling) {
     .select('entryId')
     .where('fragment', 'in', [...terms])
     .where('matchClass', '=', MATCH_CLASS.exact);
-  const candidates = await selectEntriesWithExample(database).where('id', 'in', entryIds).execute();
+  const candidates = await selectEntriesWithExample(database)
+    .select('alternativeSpellings')
+    .where('id', 'in', entryIds)
+    .execute();
   return candidates.filter((entry) => hasSameReading(entry, spelling));
 }
 

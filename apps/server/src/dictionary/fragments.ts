@@ -6,8 +6,16 @@ import { isLatinTerm, listEntryTerms } from './terms';
 /**
  * Hits are ordered by this. `equivalent` is a whole term that is weaker evidence: an inflected form,
  * romaji of another vowel length, or a sense after the first (吃 means 食べる before いただく).
+ * `alternative` is a whole alternative spelling, and `alternativePart` is a substring of one.
  */
-export const MATCH_CLASS = { exact: 0, equivalent: 1, prefix: 2, infix: 3 } as const;
+export const MATCH_CLASS = {
+  exact: 0,
+  equivalent: 1,
+  alternative: 2,
+  prefix: 3,
+  infix: 4,
+  alternativePart: 5,
+} as const;
 
 /** Two kana or Chinese characters, or six Latin letters. */
 const MAX_SHORT_TEXT_BYTES = 6;
@@ -37,6 +45,13 @@ function listSuffixes(word: string): string[] {
   return characters.map((_, index) => characters.slice(index).join(''));
 }
 
+function listSubstrings(terms: string[]): string[] {
+  const words = new Set(terms.flatMap((term) => term.match(WORD) ?? []));
+  return [...words]
+    .flatMap(listSuffixes)
+    .flatMap((suffix) => [suffix, ...listShortPrefixes(suffix)]);
+}
+
 /**
  * Returns the index rows of one entry, as the best match class per fragment. Every suffix of a term
  * is a fragment, so a substring search is a prefix range scan. Every short substring is one too, so
@@ -56,9 +71,13 @@ export function buildFragments(entry: Entry): Map<string, number> {
     addFragment(term, primaryTerms.includes(term) ? MATCH_CLASS.exact : MATCH_CLASS.equivalent);
     for (const prefix of listShortPrefixes(term)) addFragment(prefix, MATCH_CLASS.prefix);
   }
-  const words = new Set(terms.flatMap((term) => term.match(WORD) ?? []));
-  for (const suffix of [...words].flatMap(listSuffixes)) {
-    for (const text of [suffix, ...listShortPrefixes(suffix)]) addFragment(text, MATCH_CLASS.infix);
-  }
+  for (const text of listSubstrings(terms)) addFragment(text, MATCH_CLASS.infix);
+
+  const alternativeTerms = (entry.alternativeSpellings ?? [])
+    .flatMap((kanji) => listEntryTerms({ ...entry, kanji }))
+    .filter((term) => !terms.includes(term));
+  for (const term of alternativeTerms) addFragment(term, MATCH_CLASS.alternative);
+  for (const text of listSubstrings(alternativeTerms))
+    addFragment(text, MATCH_CLASS.alternativePart);
   return fragments;
 }

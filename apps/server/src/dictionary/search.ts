@@ -24,7 +24,11 @@ function selectTextMatches(text: string, bestClass: number, limit: number) {
   return sql`(
     select entry_id, rank, greatest(
       match_class,
-      case when fragment = ${text} then ${bestClass}::smallint else ${MATCH_CLASS.prefix} end
+      case
+        when fragment = ${text} then ${bestClass}::smallint
+        when match_class = ${MATCH_CLASS.alternative} then ${MATCH_CLASS.alternativePart}
+        else ${MATCH_CLASS.prefix}
+      end
     )
     from dictionary_fragments
     where fragment between ${text} and ${text + LAST_CODE_POINT}
@@ -34,7 +38,9 @@ function selectTextMatches(text: string, bestClass: number, limit: number) {
 function selectLemmaMatches(lemmas: string[], indirectLemmas: string[]) {
   return sql`(
     select entry_id, rank, case
+      when match_class = ${MATCH_CLASS.alternativePart} then match_class
       when fragment = any(${indirectLemmas}) then ${MATCH_CLASS.prefix}::smallint
+      when match_class = ${MATCH_CLASS.alternative} then ${MATCH_CLASS.prefix}
       else ${MATCH_CLASS.equivalent}
     end
     from dictionary_fragments

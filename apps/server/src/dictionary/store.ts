@@ -5,7 +5,7 @@ import type { Tables } from '../database/tables';
 import type { Entry } from './entry';
 import { buildFragments } from './fragments';
 
-/** An entry takes 9 of the 65,535 parameters that a statement can have. */
+/** An entry takes 10 of the 65,535 parameters that a statement can have. */
 const BATCH_SIZE = 1000;
 
 type NewEntry = Entry & Pick<Tables['dictionaryEntries'], 'source' | 'rank'>;
@@ -29,7 +29,7 @@ export async function insertEntries(transaction: Database, batch: NewEntry[]): P
     .insertInto('dictionaryEntries')
     .values(batch.map((entry) => ({ ...entry, entryKey: buildEntryKey(entry) })))
     .onConflict((conflict) => conflict.column('entryKey').doNothing())
-    .returning(['id', 'rank', 'kana', 'kanji', 'pos', 'meaning'])
+    .returning(['id', 'rank', 'kana', 'kanji', 'pos', 'meaning', 'alternativeSpellings'])
     .execute();
 
   const rows = entries.flatMap(({ id, rank, ...word }) =>
