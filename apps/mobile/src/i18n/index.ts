@@ -19,6 +19,8 @@ void i18n.use(initReactI18next).init({
   },
   lng: 'zh-Hans',
   fallbackLng: false,
+  // Otherwise every lookup also resolves the parent language "zh", which has no text.
+  load: 'currentOnly',
   initAsync: false,
   showSupportNotice: false,
   // Text components do not interpret markup.

@@ -32,7 +32,7 @@ export const initialSchema = [
     )
   ) strict`,
   'create index wordsByDuplicateKey on words (duplicateKey)',
-  'create index wordsByDueAt on words (dueAt) where dueAt is not null',
+  'create index wordsByDueAt on words (dueAt, stars) where dueAt is not null',
   'create index wordsByKana on words (kanaSortKey)',
   `create index wordsByWrongCount on words (attemptCount - correctCount desc, correctCount)
     where attemptCount > correctCount`,

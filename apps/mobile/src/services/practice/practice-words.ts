@@ -12,7 +12,7 @@ import { buildSearchCondition, selectMatchingWords } from '../word/word-filter';
 
 export const PRACTICE_WORD_COLUMNS = ['id', 'kana', 'kanji', 'meaning', 'pos', 'stars'] as const;
 
-const MAX_DISTRACTORS_PER_POS = 150;
+const MAX_DISTRACTORS_PER_POS = 100;
 
 const ACCURACY_CONDITIONS: Record<AccuracyBand, Expression<SqlBool>> = {
   low: sql`accuracy < 0.5`,
