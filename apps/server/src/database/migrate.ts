@@ -3,13 +3,11 @@ import type { Database } from './connection';
 import * as accounts from './migrations/001-accounts';
 import * as backups from './migrations/002-backups';
 import * as dictionary from './migrations/003-dictionary';
-import * as alternativeSpellings from './migrations/004-alternative-spellings';
 
 const MIGRATIONS: Record<string, Migration> = {
   '001-accounts': accounts,
   '002-backups': backups,
   '003-dictionary': dictionary,
-  '004-alternative-spellings': alternativeSpellings,
 };
 
 /** Kysely holds a database lock while it migrates, so processes can start together. */

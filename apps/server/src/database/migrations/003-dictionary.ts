@@ -9,6 +9,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       rank integer not null,
       kana text not null,
       kanji text,
+      alternative_spellings text[] not null default '{}',
       pos text not null,
       meaning text not null,
       example_ja text,
