@@ -75,7 +75,6 @@ function advanceTime(delayMs) {
   return act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 }
 
-/** For an action that changes the tab without pressing it. */
 export function waitForTabTransition() {
   return advanceTime(TAB_TRANSITION_MS);
 }
@@ -90,8 +89,8 @@ export async function flushUpdates() {
 /** Presses the enabled control with `role` and `name` inside `container`, once it appears. */
 export async function pressControl(role, name, container = screen) {
   fireEvent.press(await container.findByRole(role, { name, disabled: false }));
-  if (role === 'tab') await advanceTime(TAB_TRANSITION_MS);
   await flushUpdates();
+  if (role === 'tab') await waitForTabTransition();
 }
 
 export function pressButton(name, container = screen) {
