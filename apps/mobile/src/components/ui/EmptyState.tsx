@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import type { Accent } from '../../theme/colors';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -18,9 +19,14 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ title, message, icon, accent, children }: EmptyStateProps) {
+  const isNarrow = useIsNarrowScreen();
   return (
-    <View className="items-center gap-5 px-2 py-6">
-      {icon ? <IconTile icon={icon} accent={accent} size={72} /> : <Logo size={128} />}
+    <View className={`items-center px-2 ${isNarrow ? 'gap-3 py-3' : 'gap-5 py-6'}`}>
+      {icon ? (
+        <IconTile icon={icon} accent={accent} size={72} />
+      ) : (
+        <Logo size={isNarrow ? 72 : 128} />
+      )}
       <View className="gap-2">
         <Text role="heading" isBold size="headword" className="text-center">
           {title}

@@ -43,6 +43,7 @@ export function WordListView({
   const selection = useWordSelection(list.filter);
   const { selectedIds, exitSelection } = selection;
   const isSelecting = selectedIds !== null;
+  const hasNoMatch = list.windowQuery.data?.matchCount === 0;
   const wordbookId = scope.kind === 'inWordbook' ? scope.wordbookId : undefined;
 
   useBackButton(useIsFocused() && isSelecting, exitSelection);
@@ -75,9 +76,10 @@ export function WordListView({
         noMatchState={<NoMatchState list={list} wordbookId={wordbookId} />}
         paddingBottom={isSelecting ? 0 : bottomInset + ADD_BUTTON_CLEARANCE}
       />
-      {isSelecting ? (
+      {isSelecting && (
         <SelectionBar wordIds={[...selectedIds]} wordbookId={wordbookId} onDone={exitSelection} />
-      ) : (
+      )}
+      {!isSelecting && !hasNoMatch && (
         <View className="absolute right-4" style={{ bottom: bottomInset }}>
           <Button
             size="largeIcon"
