@@ -30,6 +30,8 @@ const transformIgnorePatterns = [`node_modules/(?!${TRANSFORMED_PACKAGES.join('|
 
 module.exports = {
   testTimeout: 60_000,
+  // Each screen suite loads the whole app, so the heap of a worker keeps growing.
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     {
       displayName: 'logic',
