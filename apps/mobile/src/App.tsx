@@ -21,8 +21,8 @@ import { showToast } from './stores/toast-store';
 import './theme/global.css';
 import { ThemeProvider } from './theme/ThemeProvider';
 
-function showSaveFailure(): void {
-  showToast({ tone: 'error', message: i18n.t('common.saveFailed') });
+function showMutationError(message: string = i18n.t('common.saveFailed')): void {
+  showToast({ tone: 'error', message });
 }
 
 /** Keeps the splash screen up until settings, fonts and the database are ready. */
@@ -55,7 +55,7 @@ interface AppProps {
 }
 
 export function App({ services, initialNavigationState }: AppProps) {
-  const [queryClient] = useState(() => createQueryClient(showSaveFailure));
+  const [queryClient] = useState(() => createQueryClient(showMutationError));
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

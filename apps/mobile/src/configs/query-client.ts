@@ -2,13 +2,17 @@ import { MutationCache, QueryClient } from '@tanstack/react-query';
 
 declare module '@tanstack/react-query' {
   interface Register {
-    /** Set `handlesError` on a mutation that shows its own failure message. */
-    mutationMeta: { handlesError?: boolean };
+    mutationMeta: {
+      /** Set on a mutation that presents its failure itself, without the toast. */
+      handlesError?: boolean;
+      /** Replaces the toast's default text, which says that nothing was saved. */
+      errorMessage?: string;
+    };
   }
 }
 
 /** `onUnhandledError` runs for every failed mutation without `meta.handlesError`. */
-export function createQueryClient(onUnhandledError: () => void): QueryClient {
+export function createQueryClient(onUnhandledError: (errorMessage?: string) => void): QueryClient {
   return new QueryClient({
     // The default `networkMode` pauses SQLite queries while the device is offline.
     defaultOptions: {
@@ -17,7 +21,7 @@ export function createQueryClient(onUnhandledError: () => void): QueryClient {
     },
     mutationCache: new MutationCache({
       onError: (_error, _variables, _context, mutation) => {
-        if (!mutation.meta?.handlesError) onUnhandledError();
+        if (!mutation.meta?.handlesError) onUnhandledError(mutation.meta?.errorMessage);
       },
     }),
   });

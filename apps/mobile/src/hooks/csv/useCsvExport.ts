@@ -28,8 +28,7 @@ export function useCsvShare(): (request: CsvShareRequest) => void {
       const text = formatWordCsv(words, headers);
       await sharing.shareFile(await files.writeCacheFile(buildCsvFileName(title), text), 'csv');
     },
-    meta: { handlesError: true },
-    onError: () => showToast({ tone: 'error', message: t('csv.export.failed') }),
+    meta: { errorMessage: t('csv.export.failed') },
   }).mutate;
 }
 

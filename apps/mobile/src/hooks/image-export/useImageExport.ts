@@ -19,13 +19,11 @@ export function useImageExport(uri: string | undefined) {
       showToast({ message: t('imageExport.saved') });
       return 'saved';
     },
-    onError: () => showToast({ tone: 'error', message: t('imageExport.saveFailed') }),
-    meta: { handlesError: true },
+    meta: { errorMessage: t('imageExport.saveFailed') },
   });
   const shareMutation = useMutation({
     mutationFn: (imageUri: string) => sharing.shareFile(imageUri, 'png'),
-    onError: () => showToast({ tone: 'error', message: t('imageExport.shareFailed') }),
-    meta: { handlesError: true },
+    meta: { errorMessage: t('imageExport.shareFailed') },
   });
 
   return {

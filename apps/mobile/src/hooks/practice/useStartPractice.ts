@@ -32,7 +32,6 @@ export function useStartPractice<Variables = void>(
 
   return useMutation({
     mutationFn: openPractice,
-    meta: { handlesError: true },
-    onError: () => showToast({ tone: 'error', message: t('practice.start.failed') }),
+    meta: { errorMessage: t('practice.start.failed') },
   });
 }
