@@ -4,7 +4,7 @@ import { View } from 'react-native';
 
 import { useDisclosure } from '../../hooks/useDisclosure';
 import { useServices } from '../../hooks/useServices';
-import { useSettingsStore } from '../../stores/settings-store';
+import { useLocale } from '../../stores/settings-store';
 import { Button } from '../ui/Button';
 import { ListRow, type RowLabelProps } from '../ui/ListRow';
 import { Sheet } from '../ui/Sheet';
@@ -21,7 +21,7 @@ interface TimeRowProps extends RowLabelProps {
 export function TimeRow({ time, displayValue = time, onChange, ...labelProps }: TimeRowProps) {
   const { t } = useTranslation();
   const { timePicker } = useServices();
-  const locale = useSettingsStore((settings) => settings.locale);
+  const locale = useLocale();
   const sheet = useDisclosure();
   const [draftTime, setDraftTime] = useState(time);
 

@@ -5,7 +5,7 @@ import { useSyncExternalStore } from 'react';
 import { calculateResendDelaySeconds } from '../../models/backup/sign-in';
 import { saveAccount } from '../../services/backup/account-storage';
 import { recordCodeRequest, useAccountStore } from '../../stores/account-store';
-import { useSettingsStore } from '../../stores/settings-store';
+import { useLocale } from '../../stores/settings-store';
 import { useServices } from '../useServices';
 import { ACCOUNT_QUERY_KEY } from './useAccount';
 
@@ -14,7 +14,7 @@ const COUNTDOWN_INTERVAL_MS = 250;
 
 export function useCodeRequest() {
   const { backupClient, clock } = useServices();
-  const locale = useSettingsStore((settings) => settings.locale);
+  const locale = useLocale();
   return useMutation({
     mutationFn: (email: string) => backupClient.requestCode(email, locale),
     onSuccess: (_result, email) => recordCodeRequest(email, clock.getTime()),

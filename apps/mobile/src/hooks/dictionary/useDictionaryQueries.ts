@@ -5,7 +5,7 @@ import { buildDuplicateKey, type Spelling } from '@wakaba/japanese';
 import { isValidSearchQuery, type DictionaryFailure } from '../../models/dictionary/dictionary';
 import { getApiFailure } from '../../services/api/api-error';
 import { findWordIdsByKey } from '../../services/word-import/existing-words';
-import { useSettingsStore } from '../../stores/settings-store';
+import { useLocale } from '../../stores/settings-store';
 import { useDebouncedValue } from '../useDebouncedValue';
 import { useLibraryQuery } from '../useLibrary';
 import { useServices } from '../useServices';
@@ -26,7 +26,7 @@ function getFailure({ isPaused, error }: UseQueryResult): DictionaryFailure | nu
  */
 export function useDictionarySearch(query: string) {
   const { dictionaryClient } = useServices();
-  const locale = useSettingsStore((settings) => settings.locale);
+  const locale = useLocale();
   const debouncedQuery = useDebouncedValue(query, SEARCH_DEBOUNCE_MS);
   const search = useQuery({
     queryKey: ['dictionarySearch', locale, debouncedQuery],
@@ -58,7 +58,7 @@ export function useExistingWordIds(hits: DictionaryHit[]) {
 /** `examples` is undefined while loading and after a failure. */
 export function useExampleSentences(word: Spelling) {
   const { dictionaryClient } = useServices();
-  const locale = useSettingsStore((settings) => settings.locale);
+  const locale = useLocale();
   const entryKey = buildEntryKey(word);
   const query = useQuery({
     queryKey: ['exampleSentences', locale, entryKey],

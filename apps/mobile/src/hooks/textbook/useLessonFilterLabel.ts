@@ -7,7 +7,7 @@ import { useVolumeSummaries } from './useTextbookQueries';
 /** Returns 标日初级上 第 17 课, a count for lessons of several volumes, or null for no lessons. */
 export function useLessonFilterLabel(lessonIds: readonly string[]): string | null {
   const { t } = useTranslation();
-  const { describeLessons } = useTextbookLabels();
+  const { describeVolumeLessons } = useTextbookLabels();
   const volumes = useVolumeSummaries();
   if (lessonIds.length === 0) return null;
 
@@ -16,5 +16,5 @@ export function useLessonFilterLabel(lessonIds: readonly string[]): string | nul
   if (!volume) return t('textbook.lesson.count', { count: lessons.length });
 
   const lessonNumbers = lessons.map(({ lessonNo }) => lessonNo);
-  return `${volume.wordbookName} ${describeLessons(volume, lessonNumbers)}`;
+  return describeVolumeLessons(volume, lessonNumbers);
 }

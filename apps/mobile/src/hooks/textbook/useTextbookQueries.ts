@@ -2,12 +2,8 @@ import { useMemo } from 'react';
 
 import { findLastImportedLesson, getVolumeStatus } from '../../services/textbook/imported-volumes';
 import { listSeries, listVolumes, loadVolume } from '../../services/textbook/textbooks';
-import { useSettingsStore } from '../../stores/settings-store';
+import { useLocale } from '../../stores/settings-store';
 import { useLibraryQuery } from '../useLibrary';
-
-function useLocale() {
-  return useSettingsStore((settings) => settings.locale);
-}
 
 export function useTextbookSeries() {
   return listSeries(useLocale());

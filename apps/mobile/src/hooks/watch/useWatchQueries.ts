@@ -10,7 +10,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getWatchStatus, syncWatch, type WatchContext } from '../../services/watch/watch-sync';
-import { useSettingsStore } from '../../stores/settings-store';
+import { useLocale } from '../../stores/settings-store';
 import { showToast } from '../../stores/toast-store';
 import { useLibrary } from '../useLibrary';
 import { useServices } from '../useServices';
@@ -52,7 +52,7 @@ export function useManualWatchSync() {
   const { t } = useTranslation();
   const context = useWatchContext();
   const queryClient = useQueryClient();
-  const locale = useSettingsStore((settings) => settings.locale);
+  const locale = useLocale();
 
   async function sendSnapshot(): Promise<boolean> {
     return context !== null && syncWatch(context, { locale, isForced: true });

@@ -8,7 +8,7 @@ import { useVolumeSummaries } from '../textbook/useTextbookQueries';
 /** Returns 标日初级上 第 17 课, "CSV 导入 · n3.csv", or the name of the source alone. */
 export function useWordSourceLabel({ source, sourceRef }: WordOrigin): string {
   const { t } = useTranslation();
-  const { describeLessons } = useTextbookLabels();
+  const { describeVolumeLessons } = useTextbookLabels();
   const volumes = useVolumeSummaries();
   const sourceName = t(`wordDetail.sources.${source}`);
 
@@ -16,7 +16,7 @@ export function useWordSourceLabel({ source, sourceRef }: WordOrigin): string {
   if (source === 'textbook' && sourceRef) {
     const { volumeId, lessonNo } = parseLessonId(sourceRef);
     const volume = volumes.find(({ id }) => id === volumeId);
-    if (volume) return `${volume.wordbookName} ${describeLessons(volume, [lessonNo])}`;
+    if (volume) return describeVolumeLessons(volume, [lessonNo]);
   }
   return sourceName;
 }
